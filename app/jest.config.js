@@ -1,0 +1,31 @@
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: [`<rootDir>/src/**/*.test.{js,jsx}`],
+    testPathIgnorePatterns: [`\\.(?!${platform})(android|ios)\\.test\\.`],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: ["<rootDir>/testing/setUp.js"],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^#protocol/(.*)$": "<rootDir>/../protocol/$1",
+      "^#app-testing/(.*)$": "<rootDir>/testing/$1",
+    },
+    transform: {
+      ...preset.transform,
+      "\\.mjs$": preset.transform["\\.[jt]sx?$"],
+    },
+    // Packages ship JSX, Flow or ES modules more often than not; these large ones do not.
+    transformIgnorePatterns: [
+      "/node_modules/(@babel|zod|react|react-test-renderer|emojibase-data)/",
+    ],
+  };
+};
+
+module.exports = {
+  projects: ["android", "ios"].map(project),
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,4 @@
+/** This is the app already. */
+const OpenInAppButton = () => null;
+
+export default OpenInAppButton;

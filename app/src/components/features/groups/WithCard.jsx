@@ -1,0 +1,20 @@
+import MissingPage from "@/components/layout/MissingPage";
+import Page from "@/components/layout/Page";
+import Pending from "@/components/ui/Pending";
+import { useCard } from "@/hooks/groups/useCards";
+import { strings } from "@/locales";
+
+/** Gives `children(card)` a group of mine, and otherwise shows why it cannot. */
+const WithCard = ({ groupId, children }) => {
+  const query = useCard(groupId);
+  if (query.data) return children(query.data);
+  if (query.data === null && !query.isFetching) return <MissingPage />;
+
+  return (
+    <Page title={strings.common.appName}>
+      <Pending query={query} />
+    </Page>
+  );
+};
+
+export default WithCard;

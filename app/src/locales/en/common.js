@@ -1,0 +1,23 @@
+export default {
+  appName: "Group Chat Messenger",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  save: "Save",
+  retry: "Try again",
+  loading: "Loading",
+  goHome: "Go to Home",
+  couldNotLoad: "This did not load",
+  crashed: "Something went wrong",
+  crashedHelp:
+    "Your messages are safe. Try again, and restart the app if it keeps happening.",
+  unreachable: "The server cannot be reached. Check your connection.",
+  timedOut: "The server took too long to answer.",
+  offline: "Offline. Messages will send when you are back.",
+  reconnecting: "Reconnecting…",
+  missing: "Nothing here",
+  missingHelp: "It was removed, or you no longer have access to it.",
+  discardTitle: "Discard your changes?",
+  discard: "Discard",
+  keepEditing: "Keep editing",
+};

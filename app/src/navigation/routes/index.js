@@ -1,0 +1,15 @@
+/**
+ * Every screen, by name: its link, its component, and `isPublic` if it needs no sign-in. A link must not
+ * begin like a REST route. A screen whose params hold a `groupId` counts as being in that group.
+ */
+import MissingPage from "@/components/layout/MissingPage";
+import home from "./home";
+import messages from "./messages";
+import places from "./places";
+
+export const ROUTES = {
+  ...home,
+  ...places,
+  ...messages,
+  Missing: { path: "*", component: MissingPage },
+};

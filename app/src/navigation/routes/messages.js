@@ -1,0 +1,8 @@
+import { onDemand } from "@/components/ui/onDemand";
+
+export default {
+  Chat: {
+    path: "g/:groupId/c/:channelId",
+    component: onDemand(() => import("@/screens/ChatScreen")),
+  },
+};

@@ -1,0 +1,58 @@
+/** The cards in the query cache: every group of mine, with its channels and unread counts. */
+import { UNREAD_CAP } from "#protocol/limits";
+import { api } from "../api";
+import { keepOffline } from "../offlineCache";
+import { queryClient } from "../queryClient";
+
+const queryKey = ["cards"];
+
+keepOffline("cards", { isEssential: true });
+
+export const cardsQuery = {
+  queryKey,
+  queryFn: async () => (await api.get("/groups")).items,
+};
+
+export const getCards = () => queryClient.getQueryData(queryKey) ?? [];
+
+let refreshing = null;
+let isOutdated = false;
+
+/** Resolves once the cards are as new as this call. Calls made during a fetch share one more after it. */
+export function refreshCards() {
+  isOutdated = true;
+  refreshing ??= (async () => {
+    await queryClient.cancelQueries({ queryKey });
+    while (isOutdated) {
+      isOutdated = false;
+      await queryClient.prefetchQuery({ ...cardsQuery, staleTime: 0 });
+    }
+    refreshing = null;
+  })();
+  return refreshing;
+}
+
+/** Changes the cached cards in place. A fetch under way may predate the change, so it is repeated. */
+export function updateCards(change) {
+  queryClient.setQueryData(queryKey, (cards) => cards && change(cards));
+  if (refreshing || queryClient.isFetching({ queryKey })) refreshCards();
+}
+
+export const updateCard = (groupId, change) =>
+  updateCards((cards) =>
+    cards.map((card) =>
+      card.id === groupId ? { ...card, ...change(card) } : card,
+    ),
+  );
+
+export const updateChannel = (groupId, channelId, change) =>
+  updateCard(groupId, (card) => {
+    const channels = card.channels.map((channel) =>
+      channel.id === channelId ? { ...channel, ...change(channel) } : channel,
+    );
+    const unreadCount = channels.reduce(
+      (sum, channel) => sum + channel.unreadCount,
+      0,
+    );
+    return { channels, unreadCount: Math.min(UNREAD_CAP, unreadCount) };
+  });

@@ -1,0 +1,125 @@
+/**
+ * The one link to the server, which comes back by itself. Listen with `socket.on(type)`: to any
+ * server event, to "binary" (an ArrayBuffer), or to "down". "ready" means that events may have been missed.
+ */
+import mitt from "mitt";
+import { PING_INTERVAL, REQUEST_TIMEOUT, SECOND } from "#protocol/limits";
+import { CLOSE_SIGNED_OUT } from "#protocol/links";
+import { connectionStore, isOnline } from "@/store/connection";
+import { sessionStore } from "@/store/session";
+import { api, apiEvents } from "../api";
+import { openSocket } from "./openSocket";
+
+const FIRST_RETRY = 300;
+const SLOWEST_RETRY = 10 * SECOND;
+const SILENCE_LIMIT = 2.5 * PING_INTERVAL;
+
+const events = mitt();
+let link = null;
+let isWanted = false;
+let hasNetwork = true;
+let failures = 0;
+let heardAt = 0;
+let timer;
+
+function wait(ms, action) {
+  clearTimeout(timer);
+  timer = setTimeout(action, ms);
+}
+
+/** A link can die without closing, so silence counts as a drop. */
+function watchForSilence() {
+  const left = heardAt + SILENCE_LIMIT - Date.now();
+  if (left > 0) wait(left, watchForSilence);
+  else reconnectLater();
+}
+
+function receive({ data }) {
+  heardAt = Date.now();
+  if (typeof data !== "string") return events.emit("binary", data);
+  for (const event of [JSON.parse(data)].flat()) {
+    if (event.type === "ready") {
+      failures = 0;
+      connectionStore.setState({
+        status: "online",
+        clockOffset: Date.parse(event.serverTime) - heardAt,
+      });
+      watchForSilence();
+    }
+    events.emit(event.type, event);
+  }
+}
+
+function handleClose({ code }) {
+  if (code === CLOSE_SIGNED_OUT) return apiEvents.emit("refused");
+  // A refused handshake looks like any other failure; a REST call tells them apart.
+  if (!isOnline() && hasNetwork) api.get("/me").catch(() => {});
+  reconnectLater();
+}
+
+function hangUp(status) {
+  clearTimeout(timer);
+  const wasOnline = isOnline();
+  if (link) Object.assign(link, { onmessage: null, onclose: null }).close();
+  link = null;
+  connectionStore.setState({ status });
+  if (wasOnline) events.emit("down");
+}
+
+function connect() {
+  link = Object.assign(openSocket(sessionStore.getState().serverUrl), {
+    onmessage: receive,
+    onclose: handleClose,
+  });
+  wait(REQUEST_TIMEOUT, reconnectLater);
+}
+
+/** Waits are spread at random, so that a restarted server is not met by everyone at once. */
+function reconnectLater() {
+  hangUp(hasNetwork ? "unreachable" : "offline");
+  wait(
+    Math.min(SLOWEST_RETRY, FIRST_RETRY * 2 ** failures++) *
+      (0.5 + Math.random() / 2),
+    connect,
+  );
+}
+
+function transmit(data) {
+  if (isOnline()) link.send(data);
+  return isOnline();
+}
+
+export const socket = {
+  on: events.on,
+  off: events.off,
+
+  /** Both say whether the link was up. Nothing is queued here. */
+  send: (type, fields) => transmit(JSON.stringify({ type, ...fields })),
+  sendBinary: transmit,
+
+  start() {
+    isWanted = true;
+    socket.reconnect();
+  },
+
+  stop() {
+    isWanted = false;
+    hangUp("connecting");
+  },
+
+  /** Replaces the link at once, for whoever has reason to think that it is dead or could be up. */
+  reconnect() {
+    if (!isWanted) return;
+    failures = 0;
+    hangUp(isOnline() ? "connecting" : connectionStore.getState().status);
+    connect();
+  },
+
+  /** Only a hint: a server on this machine or network can be reached with no internet. */
+  setHasNetwork(value) {
+    if (value === hasNetwork) return;
+    hasNetwork = value;
+    if (hasNetwork) socket.reconnect();
+    else if (isWanted) reconnectLater();
+  },
+};

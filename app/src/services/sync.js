@@ -1,0 +1,5 @@
+/** The one place where socket events become cache and store updates: a file of listeners per area. */
+import "./socket/network";
+import "./accounts/sync";
+import "./groups/sync";
+import "./messages/sync";

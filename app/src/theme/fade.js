@@ -1,0 +1,2 @@
+/** On a phone a press shows at once. */
+export const fade = {};

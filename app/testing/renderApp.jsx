@@ -1,0 +1,42 @@
+/** The whole app, as on a phone, against the stand-in server. */
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import App from "@/App";
+import { saveServerUrl } from "@/services/accounts/serverAddress";
+import { clearDevice } from "@/services/accounts/session";
+import { api } from "@/services/api";
+import { sessionStore } from "@/store/session";
+import { StandInSocket } from "./StandInSocket";
+import { createWorld, SERVER_URL } from "./world";
+
+afterEach(async () => {
+  await act(clearDevice);
+  await act(async () => sessionStore.setState(sessionStore.getInitialState()));
+});
+
+export const press = async (name) =>
+  fireEvent.press(await screen.findByRole("button", { name }));
+
+/** Starts at Sign-in, and resolves to the world that the stand-ins answer from. */
+export async function renderApp(world = createWorld()) {
+  StandInSocket.world = world;
+  globalThis.WebSocket = StandInSocket;
+  api.defaults.adapter = world.answer;
+  await saveServerUrl(SERVER_URL);
+  render(<App />);
+  return world;
+}
+
+export async function renderHome(world) {
+  const running = await renderApp(world);
+  await press("Sign in");
+  await screen.findByRole("button", { name: /^Trip/ });
+  return running;
+}
+
+export async function renderChat(world) {
+  const running = await renderHome(world);
+  await press(/^Trip/);
+  await press(/^general/);
+  await screen.findByLabelText("Message #general");
+  return running;
+}

@@ -1,0 +1,10 @@
+/** Replaces only what the operating system provides. Each file in `fakes/` mocks one area's modules. */
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
+import { configure } from "@testing-library/react-native";
+
+// Generous, since only a failure waits for it.
+configure({ asyncUtilTimeout: 30_000 });
+
+for (const name of readdirSync(join(__dirname, "fakes")))
+  require(join(__dirname, "fakes", name));

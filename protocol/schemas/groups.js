@@ -1,0 +1,92 @@
+import { z } from "zod";
+import { MAX_LENGTH } from "../limits.js";
+import { ROLES } from "../permissions.js";
+import { fitsLength } from "../text.js";
+import { id, name, prose, time } from "./fields.js";
+
+const PICTOGRAPH = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20e3/u;
+
+export const emoji = z
+  .string("Pick an emoji.")
+  .trim()
+  .refine(
+    (text) => fitsLength(text, 1) && PICTOGRAPH.test(text),
+    "Pick one emoji.",
+  );
+
+const color = z
+  .string("Pick a colour.")
+  .trim()
+  .toLowerCase()
+  .overwrite((hex) =>
+    hex
+      .replace(/^#?([\da-f])([\da-f])([\da-f])$/, "#$1$1$2$2$3$3")
+      .replace(/^(?!#)/, "#"),
+  )
+  .regex(/^#[\da-f]{6}$/, "A colour looks like #ff7a59.");
+
+export const role = z.enum(ROLES);
+const visibility = z.enum(["private", "public"], "Choose private or public.");
+
+export const groupStyle = z.object({
+  name: name("The name", MAX_LENGTH.groupName),
+  emoji,
+  colorA: color,
+  colorB: color,
+  visibility,
+  description: prose("The description", MAX_LENGTH.groupDescription).optional(),
+});
+
+export const newGroup = groupStyle.extend({
+  isCampfire: z.boolean().default(false),
+  endsAt: time.nullish(),
+});
+
+export const groupChanges = groupStyle.partial();
+
+export const group = z
+  .object({
+    id,
+    name: z.string(),
+    emoji: z.string(),
+    colorA: z.string(),
+    colorB: z.string(),
+    visibility,
+    description: z.string(),
+    isCampfire: z.boolean(),
+    endsAt: time.nullable(),
+    state: z.enum(["active", "ended"]),
+    verified: z.boolean(),
+    ownerId: id.nullable(),
+    memberCount: z.int(),
+    createdAt: time,
+  })
+  .meta({ id: "Group" });
+
+export const inviteCode = z
+  .string()
+  .max(64)
+  .overwrite((code) => code.replace(/[^a-z\d]/gi, "").toUpperCase());
+
+export const invite = z
+  .object({
+    code: z.string(),
+    url: z.string(),
+    groupId: id,
+    expiresAt: time.nullable(),
+  })
+  .meta({ id: "Invite" });
+
+export const invitePreview = z.object({
+  group: group.pick({
+    name: true,
+    emoji: true,
+    colorA: true,
+    colorB: true,
+    memberCount: true,
+    verified: true,
+  }),
+  joinedGroupId: id
+    .nullable()
+    .describe("Set when the caller is already a member"),
+});

@@ -1,0 +1,5 @@
+import { getReady } from "./lib/ready.js";
+
+await getReady();
+const { runCommand } = await import("../server/src/cli/index.js");
+await runCommand(["serve"]);

@@ -1,0 +1,87 @@
+import { can } from "#protocol/permissions";
+import { forbidden, notFound, Refusal } from "../infra/errors.js";
+
+/** Who may see and do what in one group, as of one access version. It never changes once built. */
+export class GroupAccess {
+  /** `roles` maps user ids to roles, and `channels` maps channel ids to their privacy. */
+  constructor({
+    groupId,
+    version,
+    endsAt = null,
+    roles = new Map(),
+    channels = new Map(),
+    clock,
+  }) {
+    Object.assign(this, { groupId, version, endsAt, roles, channels, clock });
+  }
+
+  get isClosed() {
+    return this.endsAt !== null && this.endsAt <= this.clock.now();
+  }
+
+  allows(userId, action, { channelId, targetId } = {}) {
+    return can(action, {
+      role: this.roles.get(userId),
+      targetRole: this.roles.get(targetId),
+      channel: this.channels.get(channelId),
+      isClosed: this.isClosed,
+    });
+  }
+
+  /** Whether the person may know of the channel or, given none, of the group. */
+  shows(userId, channelId) {
+    return this.allows(userId, channelId ? "channel.view" : "group.view", {
+      channelId,
+    });
+  }
+
+  /** Why the action is not allowed, or null when it is. */
+  refusalOf(userId, action, subject = {}) {
+    if (!this.shows(userId, subject.channelId)) return notFound();
+    if (this.allows(userId, action, subject)) return null;
+    return this.isClosed
+      ? new Refusal(403, "closed", "This place has ended and is read-only.")
+      : forbidden();
+  }
+
+  demand(userId, action, subject) {
+    const refusal = this.refusalOf(userId, action, subject);
+    if (refusal) throw refusal;
+    return this;
+  }
+
+  channelIdsShownTo(userId) {
+    return [...this.channels.keys()].filter((channelId) =>
+      this.shows(userId, channelId),
+    );
+  }
+
+  hasSameChannelsAs(other) {
+    return (
+      JSON.stringify([...this.channels]) === JSON.stringify([...other.channels])
+    );
+  }
+
+  /** For each person whose view differs from `before`: their role and the channels gained and lost. */
+  *changesSince(
+    before,
+    userIds = new Set([...before.roles.keys(), ...this.roles.keys()]),
+  ) {
+    const hasSameChannels = this.hasSameChannelsAs(before);
+    for (const userId of userIds) {
+      const [oldRole, role] = [
+        before.roles.get(userId),
+        this.roles.get(userId),
+      ];
+      if (hasSameChannels && role === oldRole) continue;
+      const gained = this.channelIdsShownTo(userId).filter(
+        (id) => !before.shows(userId, id),
+      );
+      const lost = before
+        .channelIdsShownTo(userId)
+        .filter((id) => !this.shows(userId, id));
+      if (role !== oldRole || gained.length + lost.length > 0)
+        yield { userId, oldRole, role, gained, lost };
+    }
+  }
+}

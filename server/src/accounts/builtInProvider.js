@@ -1,0 +1,48 @@
+/** The account provider that needs no set-up: a username and a password. */
+import { isUniqueViolation } from "../infra/database/index.js";
+import { conflict, Refusal } from "../infra/errors.js";
+import { newId } from "../infra/ids.js";
+import { hashPassword, passwordMatches } from "./passwords.js";
+import * as queries from "./queries.js";
+
+const ISSUER = "built-in";
+
+export function createBuiltInProvider({ db, providerTokens }) {
+  const issueFor = ({ subject, displayName }, codeChallenge) =>
+    providerTokens.issue(
+      { issuer: ISSUER, subject, displayName },
+      codeChallenge,
+    );
+
+  return {
+    async createAccount({ username, password, displayName, codeChallenge }) {
+      const account = {
+        subject: newId(),
+        username,
+        displayName,
+        passwordHash: await hashPassword(password),
+      };
+      await queries.insertProviderAccount(db, account).catch((error) => {
+        throw isUniqueViolation(error)
+          ? conflict("That username is taken.")
+          : error;
+      });
+      return issueFor(account, codeChallenge);
+    },
+
+    async logIn({ username, password, codeChallenge }) {
+      const account = await queries.findProviderAccount(db, username);
+      // An unknown username costs as much as a known one, so timing tells nothing.
+      const matches = account
+        ? await passwordMatches(password, account.passwordHash)
+        : !(await hashPassword(password));
+      if (!matches)
+        throw new Refusal(
+          401,
+          "wrong_password",
+          "That username and password do not match.",
+        );
+      return issueFor(account, codeChallenge);
+    },
+  };
+}

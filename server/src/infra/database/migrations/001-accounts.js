@@ -1,0 +1,47 @@
+import { belongsTo, defaultsTo, primary, required } from "../columns.js";
+
+export async function up({ schema }) {
+  await schema
+    .createTable("users")
+    .addColumn("id", "text", primary)
+    .addColumn("issuer", "text")
+    .addColumn("subject", "text")
+    .addColumn("displayName", "text", required)
+    .addColumn("avatarUrl", "text")
+    .addColumn("hidePresence", "boolean", defaultsTo(false))
+    .addColumn("createdAt", "bigint", required)
+    .addColumn("deletedAt", "bigint")
+    .addUniqueConstraint("usersByIdentity", ["issuer", "subject"])
+    .execute();
+
+  await schema
+    .createTable("sessions")
+    .addColumn("id", "text", primary)
+    .addColumn("tokenHash", "text", (column) => column.notNull().unique())
+    .addColumn("userId", "text", belongsTo("users"))
+    .addColumn("createdAt", "bigint", required)
+    .execute();
+  await schema
+    .createIndex("sessionsByUser")
+    .on("sessions")
+    .column("userId")
+    .execute();
+
+  await schema
+    .createTable("providerAccounts")
+    .addColumn("subject", "text", primary)
+    .addColumn("username", "text", (column) => column.notNull().unique())
+    .addColumn("passwordHash", "text", required)
+    .addColumn("displayName", "text", required)
+    .execute();
+
+  await schema
+    .createTable("providerTokens")
+    .addColumn("tokenHash", "text", primary)
+    .addColumn("issuer", "text", required)
+    .addColumn("subject", "text", required)
+    .addColumn("displayName", "text", required)
+    .addColumn("codeChallenge", "text", required)
+    .addColumn("expiresAt", "bigint", required)
+    .execute();
+}

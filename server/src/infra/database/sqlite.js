@@ -1,0 +1,74 @@
+/** Kysely over SQLite: plain reads run here, on a read-only connection; all else goes to the worker. */
+import Database from "better-sqlite3";
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
+import { createStatementRunner } from "./sqliteStatements.js";
+import { startWriter } from "./sqliteWriter.js";
+
+class Connection {
+  #endTurn = null;
+
+  constructor(read, writer) {
+    this.read = read;
+    this.writer = writer;
+  }
+
+  async executeQuery({ sql, parameters, query }) {
+    if (this.#endTurn) return this.writer.ask("inTransaction", sql, parameters);
+    if (query.kind === "SelectQueryNode") return this.read(sql, parameters);
+    const endTurn = await this.writer.takeTurn();
+    return this.writer.ask("alone", sql, parameters).finally(endTurn);
+  }
+
+  async begin() {
+    this.#endTurn = await this.writer.takeTurn();
+  }
+
+  /** A failed commit keeps the turn, for the rollback that follows it. */
+  async commit() {
+    await this.writer.ask("end", "commit");
+    this.#release();
+  }
+
+  async rollback() {
+    await this.writer.ask("end", "rollback").finally(() => this.#release());
+  }
+
+  #release() {
+    this.#endTurn();
+    this.#endTurn = null;
+  }
+}
+
+function createDriver(path) {
+  let writer, reader, read;
+  return {
+    async init() {
+      writer = await startWriter(path);
+      reader = new Database(path, { readonly: true });
+      read = createStatementRunner(reader);
+    },
+    acquireConnection: async () => new Connection(read, writer),
+    releaseConnection: async () => {},
+    beginTransaction: (connection) => connection.begin(),
+    commitTransaction: (connection) => connection.commit(),
+    rollbackTransaction: (connection) => connection.rollback(),
+    async destroy() {
+      reader.close();
+      await writer.close();
+    },
+  };
+}
+
+/** Without this, a failed migration would stay half applied. */
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export const sqliteDialect = (path) => ({
+  createDriver: () => createDriver(path),
+  createAdapter: () => new TransactionalAdapter(),
+  createQueryCompiler: () => new SqliteQueryCompiler(),
+  createIntrospector: (db) => new SqliteIntrospector(db),
+});

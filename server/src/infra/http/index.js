@@ -1,0 +1,144 @@
+/** The HTTP side: Fastify, set up so that an area only has to describe its routes. */
+import cookie from "@fastify/cookie";
+import formbody from "@fastify/formbody";
+import helmet from "@fastify/helmet";
+import Fastify from "fastify";
+import { serializerCompiler } from "fastify-type-provider-zod";
+import {
+  notFound,
+  parseOrRefuse,
+  Refusal,
+  signedOut,
+  toRefusal,
+} from "../errors.js";
+import { sessionTokenOf } from "./credentials.js";
+import { registerRateLimits } from "./rateLimits.js";
+import { registerWebApp } from "./webApp.js";
+
+const MAX_BODY_BYTES = 512 * 1024;
+
+const SECURITY_HEADERS = {
+  // A form posted under "no-referrer" loses its Origin, which sign-in checks.
+  referrerPolicy: { policy: "same-origin" },
+  contentSecurityPolicy: {
+    directives: {
+      "img-src": ["'self'", "data:", "blob:"],
+      "media-src": ["'self'", "data:", "blob:"],
+      "connect-src": ["'self'", "data:", "blob:"],
+      "font-src": ["'self'"],
+      "style-src": ["'self'", "'unsafe-inline'"],
+      "upgrade-insecure-requests": null,
+    },
+  },
+};
+
+const FASTIFY_MESSAGES = {
+  FST_ERR_CTP_BODY_TOO_LARGE: `That request is too large. The limit is ${MAX_BODY_BYTES / 1024} KB.`,
+  FST_ERR_CTP_INVALID_JSON_BODY: "The request's body is not valid JSON.",
+};
+
+function sendError(error, request, reply) {
+  const isBadRequest =
+    !(error instanceof Refusal) &&
+    error.statusCode >= 400 &&
+    error.statusCode < 500;
+  const refusal = isBadRequest
+    ? new Refusal(
+        error.statusCode,
+        "invalid",
+        FASTIFY_MESSAGES[error.code] ?? error.message,
+      )
+    : toRefusal(error, request.log);
+  return reply.code(refusal.status).send({ error: refusal.toJSON() });
+}
+
+const validatorCompiler =
+  ({ schema, httpPart }) =>
+  (input) => {
+    try {
+      return { value: parseOrRefuse(schema, input ?? {}) };
+    } catch (error) {
+      // A malformed id in the path names nothing, like any other unknown id.
+      return { error: httpPart === "params" ? notFound() : error };
+    }
+  };
+
+/** `authenticate` turns a session token into `{ id, userId }`, or into nothing. */
+export async function createHttp({ config, log, authenticate }) {
+  const app = Fastify({
+    loggerInstance: log,
+    bodyLimit: MAX_BODY_BYTES,
+    forceCloseConnections: true,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.decorateRequest("session", null);
+  app.decorateRequest("userId", null);
+
+  await app.register(cookie);
+  await app.register(formbody);
+  await app.register(helmet, SECURITY_HEADERS);
+  const limits = await registerRateLimits(app, config);
+  await registerWebApp(app);
+
+  const identify = (isPublic) =>
+    async function identifyCaller(request, reply) {
+      reply.header("cache-control", "no-store");
+      const token = sessionTokenOf(request, config);
+      request.session = (token && (await authenticate(token))) || null;
+      request.userId = request.session?.userId ?? null;
+      if (!request.session && !isPublic) throw signedOut();
+    };
+
+  const routes = [];
+
+  /**
+   * Adds a route. It needs a session unless `isPublic`. `params`, `query`, `body` and `answer` are
+   * zod schemas, and what `answer` does not name is never sent. `limit` is `{ max, per }` per caller.
+   */
+  function route(description) {
+    const {
+      method,
+      url,
+      summary,
+      params,
+      query,
+      body,
+      answer,
+      isPublic,
+      limit,
+      options,
+      handle,
+    } = description;
+    const parts = {
+      summary,
+      params,
+      querystring: query,
+      body,
+      response: answer && { 200: answer },
+    };
+    routes.push(description);
+    app.route({
+      method,
+      url,
+      schema: Object.fromEntries(
+        Object.entries(parts).filter(([, part]) => part),
+      ),
+      onRequest: [
+        identify(isPublic),
+        limit ? limits.create(url, limit) : limits.general,
+      ],
+      async handler(request, reply) {
+        const result = await handle(request, reply);
+        return result === undefined && !reply.sent
+          ? reply.code(204).send()
+          : result;
+      },
+      ...options,
+    });
+  }
+
+  return { app, route, routes, createLimit: limits.create };
+}

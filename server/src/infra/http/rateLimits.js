@@ -1,0 +1,28 @@
+import rateLimit from "@fastify/rate-limit";
+import { MINUTE } from "#protocol/limits";
+import { tooFast } from "../errors.js";
+
+const GENERAL_LIMIT = { max: 3000, per: MINUTE };
+
+const byCaller = (request) => request.userId ?? request.ip;
+
+export async function registerRateLimits(app, config) {
+  await app.register(rateLimit, { global: false });
+
+  /** A check that refuses a request once its key has been seen `max` times within `per`. */
+  function create(name, { max, per, keyOf = byCaller }) {
+    const count = app.createRateLimit({
+      max: Math.ceil(max * config.rateLimitScale),
+      timeWindow: per,
+      keyGenerator: (request) => `${name}:${keyOf(request)}`,
+    });
+    return async (request, reply) => {
+      const { isExceeded, ttlInSeconds } = await count(request);
+      if (!isExceeded) return;
+      reply.header("retry-after", ttlInSeconds);
+      throw tooFast();
+    };
+  }
+
+  return { create, general: create("general", GENERAL_LIMIT) };
+}

@@ -1,0 +1,48 @@
+/** Turns a client's text frames into calls of the areas' handlers. */
+import { invalid, parseOrRefuse, tooFast, toRefusal } from "../errors.js";
+
+function readEvent(data) {
+  try {
+    return JSON.parse(data) ?? {};
+  } catch {
+    throw invalid("A text frame must be one JSON event.");
+  }
+}
+
+const sendError = (connection, event, error) =>
+  connection.send({ type: "error", about: event?.type, error });
+
+export function createDispatch({ clock, log }) {
+  const handlers = new Map();
+
+  async function dispatch(connection, data) {
+    let event, handler;
+    try {
+      event = readEvent(data);
+      handler = handlers.get(event.type);
+      if (!connection.allowance.take(clock.now())) throw tooFast();
+      if (!handler) throw invalid("That event type is not known.");
+      await handler.handle(
+        connection,
+        handler.fields && parseOrRefuse(handler.fields, event),
+      );
+    } catch (error) {
+      (handler?.refuse ?? sendError)(
+        connection,
+        handler && event,
+        toRefusal(error, log),
+      );
+    }
+  }
+
+  return {
+    dispatch,
+    handlers,
+
+    /**
+     * Adds a client event: `{ type, summary, fields, handle(connection, fields) }`.
+     * A failure is answered with an `error` event, or by `refuse(connection, event, error)`.
+     */
+    event: (handler) => void handlers.set(handler.type, handler),
+  };
+}
