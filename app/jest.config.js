@@ -1,5 +1,7 @@
 const project = (platform) => {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
   return {
     ...preset,
     displayName: platform,

@@ -11,16 +11,16 @@ export const BROWSER = {
   ],
 };
 
+/** Requests made by a service worker would slip past `page.route`, so a test that needs one allows it. */
+const COMMON = { colorScheme: "dark", serviceWorkers: "block" };
+
 export const PHONE = {
+  ...COMMON,
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,
-  colorScheme: "dark",
 };
-export const DESKTOP = {
-  viewport: { width: 1280, height: 800 },
-  colorScheme: "dark",
-};
+export const DESKTOP = { ...COMMON, viewport: { width: 1280, height: 800 } };
 
 /** Leaves a browser context as signing in would have: with the cookie, and the profile on the device. */
 export async function signInAs(

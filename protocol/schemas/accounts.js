@@ -1,65 +1,8 @@
 import { z } from "zod";
 import { MAX_LENGTH } from "../limits.js";
-import { SIGN_IN_RETURN } from "../links.js";
 import { id, name } from "./fields.js";
 
-const displayName = name("Your name", MAX_LENGTH.displayName);
-
-const typedUsername = z
-  .string("Enter your username.")
-  .max(200, "That username is too long.")
-  .normalize("NFKC")
-  .trim()
-  .toLowerCase();
-
-const typedPassword = z
-  .string("Enter your password.")
-  .max(1024, "A password can have at most 1,024 characters.")
-  .normalize("NFKC");
-
-export const newPassword = typedPassword.min(
-  8,
-  "A password needs at least 8 characters.",
-);
-
-const codeChallenge = z
-  .string()
-  .regex(/^[\w-]{43}$/, "The code challenge must be PKCE S256.");
-
-export const newAccount = z.object({
-  username: typedUsername.regex(
-    /^[a-z0-9._-]{3,32}$/,
-    "A username has 3 to 32 letters (a to z), digits, dots, dashes or underscores.",
-  ),
-  password: newPassword,
-  displayName,
-  codeChallenge,
-});
-
-export const login = z.object({
-  username: typedUsername.regex(/^[^\0]+$/, "Enter your username."),
-  password: typedPassword.min(1, "Enter your password."),
-  codeChallenge,
-});
-
-export const providerRequest = z.object({
-  redirect_uri: z.enum(Object.values(SIGN_IN_RETURN)),
-  state: z.string().regex(/^[\w.~-]{8,128}$/),
-  code_challenge: codeChallenge,
-});
-
-export const providerToken = z.object({
-  token: z.string().describe("Single use; lasts 60 seconds"),
-});
-
-export const sessionRequest = z.object({
-  token: z.string().max(200),
-  codeVerifier: z.string().max(128),
-  useCookie: z
-    .boolean()
-    .default(false)
-    .describe("Set an HttpOnly cookie in place of returning the token"),
-});
+export const displayName = name("Your name", MAX_LENGTH.displayName);
 
 export const person = z
   .object({ id, displayName: z.string(), avatarUrl: z.string().nullable() })
@@ -68,11 +11,6 @@ export const person = z
 export const profile = person
   .extend({ hidePresence: z.boolean() })
   .meta({ id: "Profile" });
-
-export const session = z.object({
-  sessionToken: z.string().optional(),
-  profile,
-});
 
 export const profileChanges = z
   .object({ displayName, hidePresence: z.boolean() })

@@ -1,4 +1,4 @@
-import { createURL } from "expo-linking";
+import * as Linking from "expo-linking";
 import { APP_SCHEME, SIGN_IN_RETURN } from "#protocol/links";
 import { ROUTES } from "./routes";
 
@@ -7,10 +7,17 @@ const screens = Object.fromEntries(
 );
 
 export const linking = {
-  prefixes: [`${APP_SCHEME}://`, createURL("/")],
+  prefixes: [`${APP_SCHEME}://`],
   // The provider's answer is for expo-auth-session, and the development client's links are its own.
   filter: (url) =>
     !url.startsWith(SIGN_IN_RETURN.phone) &&
     !url.includes("expo-development-client"),
+  getInitialURL: Linking.getLinkingURL,
+  subscribe(open) {
+    const subscription = Linking.addEventListener("url", ({ url }) =>
+      open(url),
+    );
+    return () => subscription.remove();
+  },
   config: { initialRouteName: "Home", screens },
 };

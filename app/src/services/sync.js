@@ -3,3 +3,7 @@ import "./socket/network";
 import "./accounts/sync";
 import "./groups/sync";
 import "./messages/sync";
+import "./presence/sync";
+import "./media/sync";
+import "./voice/sync";
+import "./notifications/sync";

@@ -3,7 +3,7 @@ import { isUniqueViolation } from "../infra/database/index.js";
 import { conflict, Refusal } from "../infra/errors.js";
 import { newId } from "../infra/ids.js";
 import { hashPassword, passwordMatches } from "./passwords.js";
-import * as queries from "./queries.js";
+import * as queries from "./providerQueries.js";
 
 const ISSUER = "built-in";
 

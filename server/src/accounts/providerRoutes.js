@@ -2,7 +2,7 @@
 import { fileURLToPath } from "node:url";
 import { MINUTE } from "#protocol/limits";
 import { SIGN_IN_RETURN } from "#protocol/links";
-import * as schemas from "#protocol/schemas/accounts";
+import * as schemas from "#protocol/schemas/signIn";
 import { Refusal } from "../infra/errors.js";
 import { demandOwnOrigin } from "../infra/http/credentials.js";
 import { createPages } from "../infra/http/pages.js";

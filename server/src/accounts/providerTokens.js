@@ -2,7 +2,7 @@
 import { MINUTE, SECOND } from "#protocol/limits";
 import { signedOut } from "../infra/errors.js";
 import { digest, newSecret } from "../infra/ids.js";
-import * as queries from "./queries.js";
+import * as queries from "./providerQueries.js";
 
 const TOKEN_LIFE = 60 * SECOND;
 

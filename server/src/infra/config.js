@@ -10,6 +10,7 @@ const settings = z.object({
   REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
+  MEDIA_QUOTA_MB: z.coerce.number().positive().default(10_000),
   LOG_LEVEL: z
     .enum(["silent", "error", "warn", "info", "debug"])
     .default("warn"),
@@ -33,6 +34,7 @@ export function readConfig(env) {
     redisUrl: data.REDIS_URL,
     publicOrigin: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
     rateLimitScale: data.RATE_LIMIT_SCALE,
+    mediaQuotaBytes: data.MEDIA_QUOTA_MB * 1024 * 1024,
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -4,12 +4,18 @@
  */
 import MissingPage from "@/components/layout/MissingPage";
 import home from "./home";
+import media from "./media";
 import messages from "./messages";
+import notifications from "./notifications";
 import places from "./places";
+import voice from "./voice";
 
 export const ROUTES = {
   ...home,
   ...places,
   ...messages,
+  ...media,
+  ...voice,
+  ...notifications,
   Missing: { path: "*", component: MissingPage },
 };
