@@ -7,15 +7,20 @@ import { createTestClock } from "./clock.js";
 import { temporaryFolder } from "./machine.js";
 import { createDatabase } from "./postgres.js";
 
-/** Settings for a server with no data: on PostgreSQL when TEST_POSTGRES_URL is set, and on SQLite otherwise. */
+/**
+ * Settings for a server with no data. It has a database of its own in TEST_POSTGRES_URL and a prefix
+ * of its own in TEST_REDIS_URL; without them it runs on SQLite and the in-process bus.
+ */
 export async function newSettings(overrides = {}) {
-  const { TEST_POSTGRES_URL } = process.env;
+  const { TEST_POSTGRES_URL, TEST_REDIS_URL = "" } = process.env;
   return {
     PORT: "0",
     DATA_DIR: temporaryFolder(),
     DATABASE_URL: TEST_POSTGRES_URL
       ? await createDatabase(TEST_POSTGRES_URL)
       : "",
+    REDIS_URL: TEST_REDIS_URL,
+    REDIS_PREFIX: `${newId()}:`,
     ...overrides,
   };
 }

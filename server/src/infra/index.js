@@ -4,6 +4,7 @@ import { z } from "zod";
 import { openBus } from "./bus/index.js";
 import { openDatabase } from "./database/index.js";
 import { openFileStore } from "./fileStore.js";
+import { demandEncryption } from "./http/encryption.js";
 import { createHttp } from "./http/index.js";
 import { createJobs } from "./jobs.js";
 import { createSockets } from "./socket/index.js";
@@ -50,6 +51,7 @@ export async function openInfra({
     parts: { config, clock, log, db, bus, files, jobs, http, sockets },
 
     async listen() {
+      demandEncryption(config);
       await http.app.listen({ port: config.port, host: config.host });
       return http.app.listeningOrigin;
     },

@@ -12,6 +12,7 @@ import {
   toRefusal,
 } from "../errors.js";
 import { sessionTokenOf } from "./credentials.js";
+import { admitOnlyProxies, readCertificate } from "./encryption.js";
 import { registerRateLimits } from "./rateLimits.js";
 import { registerWebApp } from "./webApp.js";
 
@@ -67,10 +68,14 @@ const validatorCompiler =
 export async function createHttp({ config, log, authenticate }) {
   const app = Fastify({
     loggerInstance: log,
+    https: config.tls && readCertificate(config.tls),
+    trustProxy: config.proxies,
     bodyLimit: MAX_BODY_BYTES,
     forceCloseConnections: true,
     frameworkErrors: sendError,
   });
+  if (config.proxies && !config.tls)
+    admitOnlyProxies(app.server, config.proxies, log);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
