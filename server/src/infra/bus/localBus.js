@@ -1,15 +1,32 @@
 import { EventEmitter } from "node:events";
+import { newId } from "../ids.js";
 
-/** The bus of a single node. Payloads are handed over as they are, so listeners must not change them. */
-export function createLocalBus() {
+function createLeases({ nodeId, clock }) {
+  const deadlines = new Map();
+
+  return {
+    async claim(key, ms) {
+      deadlines.set(key, clock.now() + ms);
+      return nodeId;
+    },
+    holderOf: async (key) => (deadlines.get(key) > clock.now() ? nodeId : null),
+    release: async (key) => void deadlines.delete(key),
+  };
+}
+
+/** The bus of a single node, which loses nothing. */
+export function createLocalBus({ clock }) {
+  const nodeId = newId();
   const topics = new EventEmitter().setMaxListeners(0);
 
   return {
+    nodeId,
+    leases: createLeases({ nodeId, clock }),
+
     publish(topic, payload) {
       topics.emit(topic, payload);
     },
 
-    /** Resolves, once events are flowing, to the function that unsubscribes. */
     async subscribe(topic, listener) {
       topics.on(topic, listener);
       return () => topics.off(topic, listener);
