@@ -9,6 +9,12 @@ const PACKAGES = {
   chromium: { apt: "chromium fonts-noto-color-emoji", brew: "chromium" },
   initdb: { apt: "postgresql", brew: "postgresql" },
   "redis-server": { apt: "redis-server", brew: "redis" },
+  caddy: { apt: "caddy", brew: "caddy" },
+  exiftool: { apt: "libimage-exiftool-perl", brew: "exiftool" },
+  pulseaudio: { apt: "pulseaudio pulseaudio-utils", brew: "pulseaudio" },
+  prosody: { apt: "prosody", brew: "prosody" },
+  ejabberdctl: { apt: "ejabberd erlang-p1-pgsql", brew: "ejabberd" },
+  murmurd: { apt: "mumble-server", brew: "mumble-server" },
   "espeak-ng": { apt: "espeak-ng", brew: "espeak-ng" },
 };
 
@@ -19,6 +25,7 @@ function searchPath() {
   const versions = existsSync(POSTGRES_HOME) ? readdirSync(POSTGRES_HOME) : [];
   return [
     ...process.env.PATH.split(delimiter),
+    "/usr/sbin",
     ...versions.map((version) => join(POSTGRES_HOME, version, "bin")),
   ];
 }
