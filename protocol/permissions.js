@@ -3,6 +3,7 @@
 export const ROLES = ["owner", "admin", "member"];
 
 const isMember = ({ role }) => ROLES.includes(role);
+const isOwner = ({ role }) => role === "owner";
 const isAdmin = ({ role }) => role === "owner" || role === "admin";
 
 const outranks = ({ role, targetRole }) =>
@@ -21,10 +22,22 @@ const whileOpen = (rule) => (situation) =>
 const RULES = {
   "group.view": isMember,
   "group.edit": whileOpen(isAdmin),
+  "group.extend": whileOpen(isOwner),
+  "group.handOver": isOwner,
+  "group.delete": isOwner,
+  "group.askVerification": whileOpen(isAdmin),
+  "invite.list": isAdmin,
   "invite.create": whileOpen(isAdmin),
   "invite.revoke": isAdmin,
   "member.remove": (situation) => isAdmin(situation) && outranks(situation),
+  "member.setRole": (situation) => isOwner(situation) && outranks(situation),
+  "ban.manage": isAdmin,
+  "emoji.edit": whileOpen(isAdmin),
+  "category.edit": whileOpen(isAdmin),
   "channel.create": whileOpen(isAdmin),
+  "channel.edit": whileOpen(
+    (situation) => isAdmin(situation) && seesChannel(situation),
+  ),
   "channel.view": seesChannel,
   "message.send": whileOpen(seesChannel),
   "message.moderate": (situation) =>

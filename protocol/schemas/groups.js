@@ -56,6 +56,12 @@ export const group = z
     isCampfire: z.boolean(),
     endsAt: time.nullable(),
     state: z.enum(["active", "ended"]),
+    isClosed: z
+      .boolean()
+      .describe("Read-only, because it has ended or has no owner"),
+    staysArchived: z
+      .boolean()
+      .describe("Off everyone's Home: it ended a day ago, or has no owner"),
     verified: z.boolean(),
     ownerId: id.nullable(),
     memberCount: z.int(),

@@ -1,4 +1,5 @@
 import { can } from "#protocol/permissions";
+import { standingOf } from "#protocol/places";
 import { forbidden, notFound, Refusal } from "../infra/errors.js";
 
 /** Who may see and do what in one group, as of one access version. It never changes once built. */
@@ -8,15 +9,24 @@ export class GroupAccess {
     groupId,
     version,
     endsAt = null,
+    ownerId,
     roles = new Map(),
     channels = new Map(),
     clock,
   }) {
-    Object.assign(this, { groupId, version, endsAt, roles, channels, clock });
+    Object.assign(this, {
+      groupId,
+      version,
+      endsAt,
+      ownerId,
+      roles,
+      channels,
+      clock,
+    });
   }
 
   get isClosed() {
-    return this.endsAt !== null && this.endsAt <= this.clock.now();
+    return standingOf(this, this.clock.now()).isClosed;
   }
 
   allows(userId, action, { channelId, targetId } = {}) {
@@ -39,9 +49,9 @@ export class GroupAccess {
   refusalOf(userId, action, subject = {}) {
     if (!this.shows(userId, subject.channelId)) return notFound();
     if (this.allows(userId, action, subject)) return null;
-    return this.isClosed
-      ? new Refusal(403, "closed", "This place has ended and is read-only.")
-      : forbidden();
+    if (!this.isClosed) return forbidden();
+    const why = this.ownerId === null ? "has no owner" : "has ended";
+    return new Refusal(403, "closed", `This place ${why} and is read-only.`);
   }
 
   demand(userId, action, subject) {

@@ -36,6 +36,7 @@ export function createAccessCache({ db, clock }) {
       groupId,
       version: group.accessVersion,
       endsAt: group.endsAt,
+      ownerId: group.ownerId,
       roles: new Map(roles.map(({ userId, role }) => [userId, role])),
       channels: new Map(channels.map(({ id, ...rule }) => [id, rule])),
       clock,

@@ -3,7 +3,7 @@ import { inChunks } from "../infra/collections.js";
 export const findGroup = (db, groupId) =>
   db
     .selectFrom("groups")
-    .select(["accessVersion", "endsAt"])
+    .select(["accessVersion", "endsAt", "ownerId"])
     .where("id", "=", groupId)
     .executeTakeFirst();
 

@@ -1,5 +1,9 @@
-/** People: how they sign in, their sessions and their profiles. Emits "profile.updated" (profile, changes). */
+/**
+ * People: how they sign in, their sessions, their profiles and whom they block. Emits
+ * "profile.updated" (profile, changes) and "block.changed" ({ blockerId, blockedId, isBlocked }).
+ */
 import { EventEmitter } from "node:events";
+import { createBlocks } from "./blocks.js";
 import { createProfiles } from "./profiles.js";
 import { addRoutes } from "./routes.js";
 import { createSessions } from "./sessions.js";
@@ -11,8 +15,9 @@ export async function setUp(parts) {
   const events = new EventEmitter();
   const sessions = await createSessions(parts);
   const profiles = createProfiles({ ...parts, events });
+  const blocks = createBlocks({ ...parts, events, profiles });
   const signIn = await setUpSignIn({ ...parts, sessions });
 
-  addRoutes({ ...parts, profiles });
-  return { events, sessions, profiles, signIn };
+  addRoutes({ ...parts, profiles, blocks });
+  return { events, sessions, profiles, blocks, signIn };
 }

@@ -1,4 +1,5 @@
 import { CAMPFIRE_MAX_LIFE, CAMPFIRE_MIN_LIFE, MINUTE } from "#protocol/limits";
+import { standingOf } from "#protocol/places";
 import { toIso } from "../infra/clock.js";
 import { invalid } from "../infra/errors.js";
 import { newId } from "../infra/ids.js";
@@ -21,9 +22,8 @@ function campfireEnd({ isCampfire, endsAt }, now) {
 export function createGroups({ db, clock, access }) {
   const present = (row) => ({
     ...row,
+    ...standingOf(row, clock.now()),
     isCampfire: row.endsAt !== null,
-    state:
-      row.endsAt !== null && row.endsAt <= clock.now() ? "ended" : "active",
     endsAt: toIso(row.endsAt),
     createdAt: toIso(row.createdAt),
   });
@@ -35,7 +35,12 @@ export function createGroups({ db, clock, access }) {
 
     /** A person's groups, or just one of them, each with their membership, in the order of Home. */
     listOf: async (userId, groupId) =>
-      (await queries.listGroupsOf(db, userId, groupId)).map(present),
+      (await queries.listGroupsOf(db, userId, groupId))
+        .map(present)
+        .map((group) => ({
+          ...group,
+          archived: group.archived || group.staysArchived,
+        })),
 
     /** `furnish(tx, groupId)` adds what other areas keep in every group, in the same transaction. */
     async create(userId, { isCampfire, endsAt, ...style }, furnish) {

@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 import { INVITE_LIFE } from "#protocol/limits";
 import { invitePath } from "#protocol/links";
+import { inviteCode } from "#protocol/schemas/groups";
 import { toIso } from "../infra/clock.js";
 import { notFound, Refusal } from "../infra/errors.js";
 import * as queries from "./queries.js";
@@ -31,6 +32,15 @@ export function createInvites({ db, clock, access, groups, members }) {
   }
 
   return {
+    /** Whether a code, as a person typed it, would let someone in now. */
+    async admits(typed) {
+      const { data: code } = inviteCode.safeParse(typed);
+      const invite = code && (await queries.findInvite(db, code));
+      return Boolean(
+        invite && isUsable(invite, await access.ofGroup(invite.groupId)),
+      );
+    },
+
     async create(userId, groupId, origin) {
       await access.demand(userId, "invite.create", { groupId });
       const createdAt = clock.now();

@@ -15,6 +15,12 @@ export default {
   appearance: "Appearance",
   themes: { system: "System", dark: "Dark", light: "Light" },
   account: "Account",
+  block: (name) => `Block ${name}`,
+  blockHelp:
+    "Their messages collapse, and they cannot notify you or be heard by you. They are not told.",
+  unblock: "Unblock",
+  unblockPerson: (name) => `Unblock ${name}`,
+  blocked: "Blocked people",
   signOut: "Sign out",
   signOutTitle: "Sign out?",
   signOutHelp:

@@ -45,4 +45,36 @@ export default {
   otherServerHelp: (url) =>
     `Switch to ${url} only if you trust whoever runs it. You can switch back at any time.`,
   switchServer: "Switch server",
+  verified: "Verified",
+  explore: {
+    title: "Explore",
+    search: "Search public places",
+    none: "No public places yet",
+    noneHelp: "Create one and make it public, and others will find it here.",
+    noMatch: "No place has that name",
+    noMatchHelp:
+      "Try fewer letters. A private place can only be joined by its invite link.",
+    open: "Open",
+    join: (name) => `Join ${name}`,
+    openPlace: (name) => `Open ${name}`,
+  },
+  campfire: {
+    title: "Campfire",
+    help: "A place for a while. At its end the chat becomes read-only.",
+    endsAt: "Ends on",
+    ends: (date) => `Ends ${date}`,
+    ended: "Ended",
+    left: ({ days, hours, minutes, seconds }) => {
+      if (days > 0) return `${days}d ${hours}h left`;
+      if (hours > 0) return `${hours}h ${minutes}m left`;
+      return minutes > 0 ? `${minutes}m ${seconds}s left` : `${seconds}s left`;
+    },
+    extend: "Extend the campfire",
+    extendAction: "Extend",
+    extendHelp: (date) => `It can burn until ${date}, 90 days from its start.`,
+  },
+  closed: {
+    ended: "This campfire has ended. You can still read it.",
+    ownerless: "This place has no owner, so it is read-only.",
+  },
 };

@@ -1,1 +1,20 @@
-export default {};
+export default {
+  report: {
+    titles: {
+      message: "Report this message",
+      member: "Report this person",
+      group: "Report this place",
+    },
+    help: "It goes to this server's moderators, and to nobody in the place.",
+    reason: "Reason",
+    reasons: {
+      spam: "Spam or a scam",
+      abuse: "Harassment or abuse",
+      impersonation: "Pretending to be someone else",
+      other: "Something else",
+    },
+    note: "Anything to add? (optional)",
+    send: "Send report",
+    sent: "Thank you. A moderator will look at it.",
+  },
+};

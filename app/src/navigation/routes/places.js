@@ -13,6 +13,10 @@ export default {
     path: "g/:groupId/edit",
     component: onDemand(() => import("@/screens/EditGroupScreen")),
   },
+  Explore: {
+    path: "discover",
+    component: onDemand(() => import("@/screens/ExploreScreen")),
+  },
   Invite: {
     path: "i/:code",
     isPublic: true,

@@ -7,11 +7,35 @@ export async function up({ schema }) {
     .addColumn("issuer", "text")
     .addColumn("subject", "text")
     .addColumn("displayName", "text", required)
+    .addColumn("searchName", "text", defaultsTo(""))
     .addColumn("avatarUrl", "text")
     .addColumn("hidePresence", "boolean", defaultsTo(false))
     .addColumn("createdAt", "bigint", required)
+    .addColumn("isModerator", "boolean", defaultsTo(false))
+    .addColumn("suspendedAt", "bigint")
     .addColumn("deletedAt", "bigint")
     .addUniqueConstraint("usersByIdentity", ["issuer", "subject"])
+    .execute();
+
+  // Deleted accounts whose traces in other areas may not all be gone yet.
+  await schema
+    .createTable("erasures")
+    .addColumn("userId", "text", primary)
+    .addColumn("withContent", "boolean", required)
+    .addColumn("createdAt", "bigint", required)
+    .execute();
+
+  await schema
+    .createTable("blocks")
+    .addColumn("blockerId", "text", belongsTo("users"))
+    .addColumn("blockedId", "text", belongsTo("users"))
+    .addColumn("createdAt", "bigint", required)
+    .addPrimaryKeyConstraint("blocksKey", ["blockerId", "blockedId"])
+    .execute();
+  await schema
+    .createIndex("blocksByBlocked")
+    .on("blocks")
+    .column("blockedId")
     .execute();
 
   await schema
