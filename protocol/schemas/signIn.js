@@ -2,7 +2,7 @@ import { z } from "zod";
 import { SIGN_IN_RETURN } from "../links.js";
 import { displayName, profile } from "./accounts.js";
 
-const typedUsername = z
+export const typedUsername = z
   .string("Enter your username.")
   .max(200, "That username is too long.")
   .normalize("NFKC")
@@ -19,6 +19,14 @@ export const newPassword = typedPassword.min(
   "A password needs at least 8 characters.",
 );
 
+/** A code in any case and spacing, or the whole link that ends in it. */
+export const typedInvite = z
+  .string()
+  .max(500, "That is too long to be an invite.")
+  .overwrite((typed) =>
+    (/\/i\/(\w+)/i.exec(typed)?.[1] ?? typed).replace(/\W/g, "").toUpperCase(),
+  );
+
 const codeChallenge = z
   .string()
   .regex(/^[\w-]{43}$/, "The code challenge must be PKCE S256.");
@@ -30,6 +38,7 @@ export const newAccount = z.object({
   ),
   password: newPassword,
   displayName,
+  invite: typedInvite.optional().describe("Needed when sign-up is by invite"),
   codeChallenge,
 });
 
@@ -43,6 +52,7 @@ export const providerRequest = z.object({
   redirect_uri: z.enum(Object.values(SIGN_IN_RETURN)),
   state: z.string().regex(/^[\w.~-]{8,128}$/),
   code_challenge: codeChallenge,
+  invite: typedInvite.optional(),
 });
 
 export const providerToken = z.object({
@@ -61,4 +71,16 @@ export const sessionRequest = z.object({
 export const session = z.object({
   sessionToken: z.string().optional(),
   profile,
+});
+
+export const signInMethod = z.object({
+  username: z
+    .string()
+    .nullable()
+    .describe("Null when an outside provider keeps the password"),
+});
+
+export const passwordChange = z.object({
+  currentPassword: typedPassword.min(1, "Enter your current password."),
+  newPassword,
 });

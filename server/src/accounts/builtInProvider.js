@@ -5,17 +5,39 @@ import { newId } from "../infra/ids.js";
 import { hashPassword, passwordMatches } from "./passwords.js";
 import * as queries from "./providerQueries.js";
 
-const ISSUER = "built-in";
+export const BUILT_IN = "built-in";
 
-export function createBuiltInProvider({ db, providerTokens }) {
+/** A person's username and password hash, unless they sign in elsewhere. */
+export async function accountOf(db, userId) {
+  const { issuer, subject } = await queries.findIdentity(db, userId);
+  if (issuer === BUILT_IN)
+    return queries.findProviderAccountBySubject(db, subject);
+}
+
+/** For account deletion: frees the username, and voids any sign-in under way. */
+export async function forgetIdentity(tx, userId) {
+  const identity = await queries.findIdentity(tx, userId);
+  await queries.deleteProviderTokensOf(tx, identity);
+  if (identity.issuer === BUILT_IN)
+    await queries.deleteProviderAccount(tx, identity.subject);
+}
+
+export function createBuiltInProvider({ db, providerTokens, signUpGate }) {
   const issueFor = ({ subject, displayName }, codeChallenge) =>
     providerTokens.issue(
-      { issuer: ISSUER, subject, displayName },
+      { issuer: BUILT_IN, subject, displayName },
       codeChallenge,
     );
 
   return {
-    async createAccount({ username, password, displayName, codeChallenge }) {
+    async createAccount({
+      username,
+      password,
+      displayName,
+      invite,
+      codeChallenge,
+    }) {
+      await signUpGate.demandInvite(invite);
       const account = {
         subject: newId(),
         username,

@@ -1,29 +1,29 @@
 /** The built-in provider, as JSON for programs and as a page for people. */
-import { fileURLToPath } from "node:url";
 import { MINUTE } from "#protocol/limits";
-import { SIGN_IN_RETURN } from "#protocol/links";
 import * as schemas from "#protocol/schemas/signIn";
 import { Refusal } from "../infra/errors.js";
 import { demandOwnOrigin } from "../infra/http/credentials.js";
-import { createPages } from "../infra/http/pages.js";
+import {
+  addProviderPage,
+  ATTEMPTS_PER_ADDRESS,
+  returnToApp,
+  sendPage,
+} from "./providerPage.js";
 
-const ATTEMPTS_PER_ADDRESS = {
-  max: 120,
-  per: 10 * MINUTE,
-  keyOf: (request) => request.ip,
-};
 const ATTEMPTS_PER_USERNAME = {
   max: 20,
   per: 10 * MINUTE,
   keyOf: (request) => request.body.username,
 };
 
-const sendPage = createPages(fileURLToPath(new URL("pages", import.meta.url)));
+const FIELD_BY_REFUSAL = { conflict: "username", needs_invite: "invite" };
 
 const errorsByField = ({ issues }) =>
   Object.fromEntries(
     issues.toReversed().map(({ path, message }) => [path[0], message]),
   );
+
+const modeOf = ({ query }) => (query.mode === "create" ? "create" : "login");
 
 export function addProviderRoutes({ config, http, provider }) {
   const limitAddress = http.createLimit("sign-in", ATTEMPTS_PER_ADDRESS);
@@ -60,66 +60,38 @@ export function addProviderRoutes({ config, http, provider }) {
     });
   }
 
-  /** Both methods of the page answer a request that the app did not start with the same explanation. */
-  const onPage = (handle) => (request, reply) => {
-    const { success, data: start } = schemas.providerRequest.safeParse(
-      request.query,
-    );
-    if (!success) return sendPage(reply.code(400), "unknownRequest", {});
-    const mode = request.query.mode === "create" ? "create" : "login";
-    const showForm = (status, { values = {}, errors = {} } = {}) =>
-      sendPage(reply.code(status), "form", {
-        mode,
-        query: new URLSearchParams(start),
-        values,
-        errors,
-      });
-    return handle({ request, reply, start, form: FORMS[mode], showForm });
-  };
+  const show = (request, reply, start, { values = start, errors = {} } = {}) =>
+    sendPage(reply, "form", {
+      mode: modeOf(request),
+      needsInvite: config.needsInvite,
+      query: new URLSearchParams(start),
+      values,
+      errors,
+    });
 
-  async function submitPage({ request, reply, start, form, showForm }) {
+  async function submit(request, reply, start) {
     demandOwnOrigin(request, config);
+    const form = FORMS[modeOf(request)];
     const values = request.body ?? {};
+    const refuse = (status, errors) =>
+      show(request, reply.code(status), start, { values, errors });
+
     const { success, data, error } = form.schema.safeParse({
       ...values,
       codeChallenge: start.code_challenge,
     });
-    if (!success)
-      return showForm(400, { values, errors: errorsByField(error) });
+    if (!success) return refuse(400, errorsByField(error));
 
     try {
-      const { token } = await attempt(
-        form,
-        Object.assign(request, { body: data }),
-        reply,
-      );
-      // In the fragment, the token reaches no server and no log.
-      const returnUrl = `${start.redirect_uri}#${new URLSearchParams({ code: token, state: start.state })}`;
-      if (start.redirect_uri === SIGN_IN_RETURN.web)
-        return reply.redirect(returnUrl, 303);
-      return sendPage(reply, "returnToApp", { returnUrl });
+      request.body = data;
+      const { token } = await attempt(form, request, reply);
+      return returnToApp(reply, start, token);
     } catch (refusal) {
       if (!(refusal instanceof Refusal)) throw refusal;
-      const field = refusal.code === "conflict" ? "username" : "form";
-      return showForm(refusal.status, {
-        values,
-        errors: { [field]: refusal.message },
-      });
+      const field = FIELD_BY_REFUSAL[refusal.code] ?? "form";
+      return refuse(refusal.status, { [field]: refusal.message });
     }
   }
 
-  const page = { url: "/auth/provider", isPublic: true };
-  http.route({
-    ...page,
-    method: "GET",
-    summary:
-      "The provider's page; takes `redirect_uri`, `state` and `code_challenge`",
-    handle: onPage(({ showForm }) => showForm(200)),
-  });
-  http.route({
-    ...page,
-    method: "POST",
-    summary: "The provider page's form",
-    handle: onPage(submitPage),
-  });
+  addProviderPage(http, { show, submit });
 }

@@ -7,7 +7,7 @@ import * as queries from "./providerQueries.js";
 const TOKEN_LIFE = 60 * SECOND;
 
 export function createProviderTokens({ db, clock, jobs }) {
-  jobs.every(10 * MINUTE, function sweepProviderTokens() {
+  jobs.everyOnOneNode(10 * MINUTE, function sweepProviderTokens() {
     return queries.deleteExpiredProviderTokens(db, clock.now());
   });
 

@@ -6,13 +6,7 @@ import {
   setSessionCookie,
 } from "../infra/http/credentials.js";
 
-export function addSessionRoutes({
-  config,
-  http,
-  sessions,
-
-  providerTokens,
-}) {
+export function addSessionRoutes({ config, http, sessions, providerTokens }) {
   http.route({
     method: "POST",
     url: "/auth/session",

@@ -1,13 +1,17 @@
 /** Opens what every area stands on. */
-import { pino } from "pino";
-import { z } from "zod";
+import { SECOND } from "#protocol/limits";
 import { openBus } from "./bus/index.js";
 import { openDatabase } from "./database/index.js";
 import { openFileStore } from "./fileStore.js";
+import { addHealthRoute } from "./health.js";
 import { demandEncryption } from "./http/encryption.js";
 import { createHttp } from "./http/index.js";
 import { createJobs } from "./jobs.js";
+import { createLog } from "./log.js";
 import { createSockets } from "./socket/index.js";
+
+/** How long a stopping server waits for work in progress. */
+const DRAIN_LIMIT = 10 * SECOND;
 
 /** `onClose` collects what must be undone; `authenticate(db, token)` finds a session. */
 export async function openInfra({
@@ -16,16 +20,18 @@ export async function openInfra({
   onClose,
   authenticate: findSession,
 }) {
-  const log = pino({ level: config.logLevel });
+  const log = createLog(config);
   const db = await openDatabase(config, log);
   onClose(() => db.destroy());
   const bus = await openBus({ config, clock, log });
   onClose(() => bus.close());
 
   const files = await openFileStore(config);
-  const jobs = createJobs({ clock, log });
+  const jobs = createJobs({ db, clock, log });
+  onClose(() => jobs.close());
   const authenticate = (token) => findSession(db, token);
   const http = await createHttp({ config, log, authenticate });
+  onClose(() => http.app.close());
   const sockets = createSockets({
     config,
     clock,
@@ -35,17 +41,7 @@ export async function openInfra({
     authenticate,
   });
 
-  http.route({
-    method: "GET",
-    url: "/health",
-    summary: "Whether the server is ready",
-    isPublic: true,
-    answer: z.object({ status: z.literal("ok") }),
-    async handle() {
-      await db.selectNoFrom((eb) => eb.lit(1).as("one")).execute();
-      return { status: "ok" };
-    },
-  });
+  addHealthRoute({ db, bus, http });
 
   return {
     parts: { config, clock, log, db, bus, files, jobs, http, sockets },
@@ -56,8 +52,16 @@ export async function openInfra({
       return http.app.listeningOrigin;
     },
 
-    /** Lets nothing new in, so that the areas can finish what they have. */
+    /** Lets nothing new in and answers what is in progress, so that the areas can then finish what they have. */
     async stopIntake() {
+      let stopWaiting;
+      await Promise.race([
+        Promise.all([http.drain(), sockets.drain?.()]),
+        new Promise(
+          (giveUp) => (stopWaiting = clock.after(DRAIN_LIMIT, giveUp)),
+        ),
+      ]);
+      stopWaiting();
       sockets.close();
       await http.app.close();
       await jobs.close();

@@ -29,12 +29,17 @@ export function sessionTokenOf(request, config) {
   return token;
 }
 
+/** Hidden from scripts, and never sent unencrypted by a site that has HTTPS. */
+export const cookieOptions = (request, config) => ({
+  httpOnly: true,
+  sameSite: "lax",
+  secure: originOf(request, config).startsWith("https:"),
+});
+
 export function setSessionCookie(reply, token, config) {
   reply.setCookie(COOKIE, token, {
+    ...cookieOptions(reply.request, config),
     path: "/",
-    httpOnly: true,
-    sameSite: "lax",
-    secure: originOf(reply.request, config).startsWith("https:"),
     maxAge: LONGEST_COOKIE_LIFE,
   });
 }

@@ -1,9 +1,9 @@
 /** The HTTP side: Fastify, set up so that an area only has to describe its routes. */
 import cookie from "@fastify/cookie";
 import formbody from "@fastify/formbody";
-import helmet from "@fastify/helmet";
 import Fastify from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
+import { HOUR, MINUTE } from "#protocol/limits";
 import {
   notFound,
   parseOrRefuse,
@@ -12,26 +12,17 @@ import {
   toRefusal,
 } from "../errors.js";
 import { sessionTokenOf } from "./credentials.js";
+import { createDrain } from "./drain.js";
 import { admitOnlyProxies, readCertificate } from "./encryption.js";
 import { registerRateLimits } from "./rateLimits.js";
+import { registerSecurityHeaders } from "./securityHeaders.js";
 import { registerWebApp } from "./webApp.js";
 
 const MAX_BODY_BYTES = 512 * 1024;
-
-const SECURITY_HEADERS = {
-  // A form posted under "no-referrer" loses its Origin, which sign-in checks.
-  referrerPolicy: { policy: "same-origin" },
-  contentSecurityPolicy: {
-    directives: {
-      "img-src": ["'self'", "data:", "blob:"],
-      "media-src": ["'self'", "data:", "blob:"],
-      "connect-src": ["'self'", "data:", "blob:"],
-      "font-src": ["'self'"],
-      "style-src": ["'self'", "'unsafe-inline'"],
-      "upgrade-insecure-requests": null,
-    },
-  },
-};
+/** A request or download on which nothing moves for this long is dropped. */
+const STALL_LIMIT = 2 * MINUTE;
+/** Time enough for the largest upload on a slow link. */
+const REQUEST_LIMIT = HOUR;
 
 const FASTIFY_MESSAGES = {
   FST_ERR_CTP_BODY_TOO_LARGE: `That request is too large. The limit is ${MAX_BODY_BYTES / 1024} KB.`,
@@ -71,6 +62,8 @@ export async function createHttp({ config, log, authenticate }) {
     https: config.tls && readCertificate(config.tls),
     trustProxy: config.proxies,
     bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: STALL_LIMIT,
+    requestTimeout: REQUEST_LIMIT,
     forceCloseConnections: true,
     frameworkErrors: sendError,
   });
@@ -84,7 +77,8 @@ export async function createHttp({ config, log, authenticate }) {
 
   await app.register(cookie);
   await app.register(formbody);
-  await app.register(helmet, SECURITY_HEADERS);
+  await registerSecurityHeaders(app);
+  const drain = createDrain(app);
   const limits = await registerRateLimits(app, config);
   await registerWebApp(app);
 
@@ -145,5 +139,5 @@ export async function createHttp({ config, log, authenticate }) {
     });
   }
 
-  return { app, route, routes, createLimit: limits.create };
+  return { app, route, routes, createLimit: limits.create, drain };
 }

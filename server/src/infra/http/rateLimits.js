@@ -1,13 +1,31 @@
 import rateLimit from "@fastify/rate-limit";
-import { MINUTE } from "#protocol/limits";
+import { MINUTE, SECOND } from "#protocol/limits";
 import { tooFast } from "../errors.js";
 
 const GENERAL_LIMIT = { max: 3000, per: MINUTE };
 
 const byCaller = (request) => request.userId ?? request.ip;
 
+/** Counts that every node shares. While Redis is away requests pass uncounted, rather than wait or fail. */
+async function sharedCounts(app, { redisUrl, redisPrefix }) {
+  const { Redis } = await import("ioredis");
+  const redis = new Redis(redisUrl, {
+    lazyConnect: true,
+    enableOfflineQueue: false,
+    commandTimeout: SECOND,
+  });
+  // The bus reports the same outage.
+  redis.on("error", () => {});
+  app.addHook("onClose", async () => redis.disconnect());
+  await redis.connect();
+  return { redis, nameSpace: `${redisPrefix}rate:`, skipOnError: true };
+}
+
 export async function registerRateLimits(app, config) {
-  await app.register(rateLimit, { global: false });
+  await app.register(rateLimit, {
+    global: false,
+    ...(config.redisUrl && (await sharedCounts(app, config))),
+  });
 
   /** A check that refuses a request once its key has been seen `max` times within `per`. */
   function create(name, { max, per, keyOf = byCaller }) {
