@@ -1,0 +1,16 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import {
+  saveLevel,
+  saveSettings,
+  settingsQuery,
+} from "@/services/notifications/settings";
+
+export const useSettings = () => useQuery(settingsQuery);
+
+/** Changes that follow each other quickly are saved in order. */
+const scope = { id: "notificationSettings" };
+
+export const useSaveSettings = () =>
+  useMutation({ mutationFn: saveSettings, scope });
+
+export const useSaveLevel = () => useMutation({ mutationFn: saveLevel, scope });
