@@ -56,7 +56,15 @@ if (chosen.some((name) => !STAGES[name])) {
   process.exit(1);
 }
 
-ensurePrograms(["ffmpeg", "chromium", "initdb", "redis-server", "espeak-ng"]);
+ensurePrograms([
+  "ffmpeg",
+  "chromium",
+  "initdb",
+  "redis-server",
+  "espeak-ng",
+  "caddy",
+  "openssl",
+]);
 await ensurePackages();
 for (const name of chosen) {
   const startedAt = Date.now();

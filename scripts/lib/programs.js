@@ -9,6 +9,7 @@ const PACKAGES = {
   chromium: { apt: "chromium fonts-noto-color-emoji", brew: "chromium" },
   initdb: { apt: "postgresql", brew: "postgresql" },
   "redis-server": { apt: "redis-server", brew: "redis" },
+  openssl: { apt: "openssl", brew: "openssl" },
   caddy: { apt: "caddy", brew: "caddy" },
   exiftool: { apt: "libimage-exiftool-perl", brew: "exiftool" },
   pulseaudio: { apt: "pulseaudio pulseaudio-utils", brew: "pulseaudio" },

@@ -9,9 +9,9 @@ export class GroupAudience {
   enteringCount = 0;
   #backlog = null;
 
-  /** `onAdvance(audience, before)` runs whenever `access` has moved on. */
-  constructor({ groupId, cache, bus, log, onAdvance }) {
-    Object.assign(this, { groupId, cache, log, onAdvance });
+  /** `onAdvance(audience, before)` runs whenever `access` has moved on, and `onDeliver(event, audience)` after each event. */
+  constructor({ groupId, cache, bus, log, onAdvance, onDeliver }) {
+    Object.assign(this, { groupId, cache, log, onAdvance, onDeliver });
     this.subscription = bus.subscribe(`group:${groupId}`, (envelope) =>
       this.#receive(envelope),
     );
@@ -46,6 +46,7 @@ export class GroupAudience {
       )
         connection.write(frame);
     }
+    this.onDeliver(event, this);
   }
 
   #isBehind(envelope) {

@@ -1,6 +1,7 @@
 /**
  * Gets events to exactly the sockets that may see them, on every node. Its `events` are local:
- * "enter" and "exit" (connection, groupAudience), and "access" (groupAudience, before).
+ * "enter" and "exit" (connection, groupAudience), "access" (groupAudience, before)
+ * and "delivered" (event, groupAudience).
  */
 import { EventEmitter } from "node:events";
 import { SECOND } from "#protocol/limits";
@@ -17,6 +18,8 @@ export function createAudience({ db, bus, jobs, log, sockets, cache }) {
   const groups = new Map();
   const groupsOf = new Map();
   const people = createPeople({ bus, onEnvelope: receiveForPerson });
+
+  const onDeliver = (event, group) => events.emit("delivered", event, group);
 
   function receiveForPerson(userId, { event, joinedGroupId }) {
     if (joinedGroupId) return void welcome(userId, joinedGroupId);
@@ -36,7 +39,14 @@ export function createAudience({ db, bus, jobs, log, sockets, cache }) {
     if (!groups.has(groupId))
       groups.set(
         groupId,
-        new GroupAudience({ groupId, cache, bus, log, onAdvance: follow }),
+        new GroupAudience({
+          groupId,
+          cache,
+          bus,
+          log,
+          onAdvance: follow,
+          onDeliver,
+        }),
       );
     const group = groups.get(groupId);
     group.enteringCount += 1;

@@ -62,11 +62,19 @@ async function resume(serverUrl) {
   else setState({ status: "signedOut" });
 }
 
-/** Picks up where this device left off, with no need for the network. */
-export async function restoreSession() {
+async function restore() {
   const serverUrl = await loadServerUrl();
   setState({ serverUrl });
   if (!(await signInWith(takeProviderAnswer))) await resume(serverUrl);
+}
+
+let restoring = null;
+
+/** Picks up where this device left off, with no need for the network. Screens and background tasks share one run. */
+export function restoreSession() {
+  if (getState().status === "starting")
+    restoring ??= restore().finally(() => (restoring = null));
+  return restoring;
 }
 
 export async function signIn() {
