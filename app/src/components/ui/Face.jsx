@@ -1,5 +1,8 @@
+import { Image } from "expo-image";
+import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { graphemeSegments } from "unicode-segmenter/grapheme";
+import { MediaSourceContext } from "@/context/mediaSource";
 import { usePlaceColors } from "@/context/theme";
 import { paletteOf } from "@/theme/palettes";
 import Gradient from "./Gradient";
@@ -8,9 +11,10 @@ import Label from "./Label";
 const initialOf = (name) =>
   graphemeSegments(name).next().value?.segment.toUpperCase();
 
-/** A person as a disc: their initial on their own colours. */
+/** A person as a disc: their photo, over their initial on their own colours. */
 const Face = ({ person, size, style }) => {
   const { fill, ink } = usePlaceColors(paletteOf(person.id));
+  const sourceOf = useContext(MediaSourceContext);
 
   return (
     <View
@@ -31,6 +35,16 @@ const Face = ({ person, size, style }) => {
       >
         {initialOf(person.displayName)}
       </Label>
+      {Boolean(person.avatarUrl) && (
+        <Image
+          testID="avatar"
+          alt=""
+          source={sourceOf(person.avatarUrl)}
+          recyclingKey={person.id}
+          draggable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 };

@@ -1,87 +1,163 @@
 /** Messages on their way out. Each is saved on the device first, and stays until the server has it. */
-import { v7 as newClientId } from "uuid";
-import { serverNow } from "@/store/connection";
-import { outboxStore } from "@/store/outbox";
-import { accountStorage } from "../accountStorage";
+import { isOnline } from "@/store/connection";
+import { api, ApiError } from "../api";
 import { whileSignedIn } from "../lifecycle";
 import { socket } from "../socket/socket";
-import { showError } from "../toast";
+import {
+  addEntry,
+  changeEntry,
+  dropStrayFiles,
+  entries,
+  findEntry,
+  isSaved,
+  loadEntries,
+  removeEntry,
+  removeFile,
+  unloadEntries,
+} from "./outboxEntries";
+import {
+  nextToUpload,
+  pursueUploads,
+  stopUploading,
+  uploadEvents,
+} from "./outboxUploads";
 
-/** One key per message, so that two tabs never overwrite each other's. */
-export const OUTBOX_STORAGE = "outbox|";
+export { OUTBOX_STORAGE } from "./outboxEntries";
 
 /** Sent on the current link and not yet answered. */
 const inFlight = new Set();
 
-const entries = () => outboxStore.getState().entries;
-const find = (clientId) =>
-  entries().find((entry) => entry.clientId === clientId);
-const save = (entry) =>
-  accountStorage.set(OUTBOX_STORAGE + entry.clientId, entry).catch(showError);
+/** Failed for want of a connection before the link was known to be down. The next link resumes them. */
+const cutOff = new Set();
 
+const wasNeverAnswered = (error) => error instanceof ApiError && !error.status;
+
+const toSend = ({ clientId, fields, files }) => ({
+  ...fields,
+  clientId,
+  ...(files.length > 0 && { attachments: files.map((file) => file.mediaId) }),
+});
+
+/** Each channel's messages go in order, except that they pass a slow upload and a failure. */
 function flush() {
-  for (const { clientId, channelId, fields, status } of entries()) {
+  if (!isOnline()) return;
+  const heldChannels = new Set();
+  for (const entry of entries()) {
+    const { clientId, channelId, status } = entry;
     if (status !== "sending" || inFlight.has(clientId)) continue;
-    if (socket.send("message.send", { ...fields, clientId, channelId }))
+    if (nextToUpload(entry)) {
+      if (!pursueUploads(entry)) heldChannels.add(channelId);
+    } else if (!isSaved(entry)) {
+      heldChannels.add(channelId);
+    } else if (!heldChannels.has(channelId)) {
       inFlight.add(clientId);
+      socket.send("message.send", { ...toSend(entry), channelId });
+    }
   }
 }
 
-function change(clientId, changes) {
-  if (!find(clientId)) return;
-  outboxStore.setState({
-    entries: entries().map((entry) =>
-      entry.clientId === clientId ? { ...entry, ...changes } : entry,
-    ),
-  });
-  inFlight.delete(clientId);
-  save(find(clientId));
-}
-
-/** `fields` are those of `message.send`. */
-export async function queueMessage(channelId, fields) {
-  const entry = {
-    clientId: newClientId(),
-    channelId,
-    fields,
-    createdAt: new Date(serverNow()).toISOString(),
-    status: "sending",
-  };
-  outboxStore.setState({ entries: [...entries(), entry] });
-  await save(entry);
+/** `fields` are those of `message.send`; each of `files` is at least `{ uri, type, mime }`. */
+export async function queueMessage(channelId, fields, files) {
+  const saving = addEntry({ channelId, fields, files });
+  flush();
+  await saving;
   flush();
 }
 
-export const markFailed = (clientId, error) =>
-  change(clientId, { status: "failed", error: error.message });
+/**
+ * For a reply from a notification, when there may be no screen and no socket. Earlier messages that are
+ * ready go first. Resolves to "sent", "failed", or "sending" if it waits on the device for a connection.
+ */
+export async function sendWithoutSocket(channelId, fields, clientId) {
+  await loadEntries();
+  if (!findEntry(clientId)) await addEntry({ clientId, channelId, fields });
+  const isReady = (entry) =>
+    entry.channelId === channelId &&
+    entry.status === "sending" &&
+    !nextToUpload(entry);
 
+  for (const entry of entries().filter(isReady)) {
+    try {
+      await api.post(`/channels/${channelId}/messages`, toSend(entry));
+      await removeEntry(entry);
+    } catch (error) {
+      if (wasNeverAnswered(error) || error.status === 401) break;
+      await markFailed(entry.clientId, error);
+    }
+  }
+  flush();
+  return findEntry(clientId)?.status ?? "sent";
+}
+
+export function markFailed(clientId, { code, message }) {
+  inFlight.delete(clientId);
+  // The server removes uploads that have waited too long for their message.
+  const forgotten = code === "media_missing" && {
+    files: findEntry(clientId)?.files.map(({ mediaId, ...file }) => file),
+  };
+  return changeEntry(clientId, {
+    status: "failed",
+    error: message,
+    ...forgotten,
+  });
+}
+
+function revive(clientId) {
+  cutOff.delete(clientId);
+  changeEntry(clientId, { status: "sending", error: null });
+}
+
+/** Files that are already on the server are not sent again. */
 export function retryMessage(clientId) {
-  change(clientId, { status: "sending", error: null });
+  revive(clientId);
   flush();
 }
 
 export function removeFromOutbox(clientId) {
-  if (!find(clientId)) return;
-  outboxStore.setState({
-    entries: entries().filter((entry) => entry.clientId !== clientId),
-  });
+  const entry = findEntry(clientId);
+  if (!entry) return;
+  removeEntry(entry);
+  stopUploading(clientId);
   inFlight.delete(clientId);
-  accountStorage.remove(OUTBOX_STORAGE + clientId);
+  if (nextToUpload(entry)) flush();
+}
+
+/** Takes one file out of a queued message. The message goes with its last file. */
+export function cancelFile(clientId, file) {
+  if (!findEntry(clientId)) return;
+  if (findEntry(clientId).files.length === 1) return removeFromOutbox(clientId);
+  removeFile(clientId, file);
+  stopUploading(clientId, file.key);
+  flush();
 }
 
 /** Whatever went unanswered is sent again; its client id makes that harmless. */
 export function resendOutbox() {
   inFlight.clear();
+  cutOff.forEach(revive);
   flush();
 }
 
+uploadEvents.on("changed", flush);
+
+uploadEvents.on("failed", ({ clientId, error }) => {
+  if (wasNeverAnswered(error)) cutOff.add(clientId);
+  if (isOnline() || !wasNeverAnswered(error)) markFailed(clientId, error);
+  flush();
+});
+
+socket.on("down", () => cutOff.forEach(revive));
+
 whileSignedIn({
   async start() {
-    outboxStore.setState({
-      entries: (await accountStorage.list(OUTBOX_STORAGE)).map(
-        ([, entry]) => entry,
-      ),
-    });
+    await loadEntries();
+    // Tidying must not keep anyone from their chats; the next start tries again.
+    dropStrayFiles().catch(() => {});
   },
-  stop: () => outboxStore.setState({ entries: [] }),
+  async stop({ isLeaving }) {
+    const abandoned = entries();
+    unloadEntries();
+    for (const { clientId } of abandoned) stopUploading(clientId);
+    if (isLeaving) await dropStrayFiles();
+  },
 });

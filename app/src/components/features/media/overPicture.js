@@ -1,0 +1,2 @@
+/** Behind white words and icons on a picture: dark enough for them to read on a white one. */
+export const OVER_PICTURE = "#000000a6";

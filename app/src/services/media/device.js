@@ -1,0 +1,5 @@
+import { Linking } from "react-native";
+
+export const hasCamera = true;
+
+export const openPermissionSettings = () => Linking.openSettings();
