@@ -6,7 +6,7 @@ import { id, listOf } from "#protocol/schemas/fields";
 import { groupBy } from "../infra/collections.js";
 import { notFound } from "../infra/errors.js";
 
-export function setUpCards({ http, groups, channels, messages }) {
+export function setUpCards({ http, groups, channels, messages, presence }) {
   async function listCards(userId, groupId) {
     const [myGroups, myChannels, unread] = await Promise.all([
       groups.listOf(userId, groupId),
@@ -19,7 +19,11 @@ export function setUpCards({ http, groups, channels, messages }) {
     }));
     const channelsByGroup = groupBy(counted, (channel) => channel.groupId);
 
-    return myGroups.map((group) => {
+    const counts = await Promise.all(
+      myGroups.map((group) => presence.countsFor(userId, group.id)),
+    );
+
+    return myGroups.map((group, index) => {
       const inside = channelsByGroup.get(group.id) ?? [];
       const unreadCount = inside.reduce(
         (sum, channel) => sum + channel.unreadCount,
@@ -27,6 +31,7 @@ export function setUpCards({ http, groups, channels, messages }) {
       );
       return {
         ...group,
+        ...counts[index],
         channels: inside,
         unreadCount: Math.min(UNREAD_CAP, unreadCount),
       };

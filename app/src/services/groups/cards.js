@@ -15,6 +15,17 @@ export const cardsQuery = {
 
 export const getCards = () => queryClient.getQueryData(queryKey) ?? [];
 
+/** Calls `onChange` whenever the cards are set, and returns the function that stops it. */
+export const watchCards = (onChange) =>
+  queryClient
+    .getQueryCache()
+    .subscribe(
+      ({ query, action }) =>
+        query.queryKey[0] === queryKey[0] &&
+        action?.type === "success" &&
+        onChange(),
+    );
+
 let refreshing = null;
 let isOutdated = false;
 
