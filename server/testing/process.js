@@ -1,5 +1,5 @@
 /** A server as its own process, started as an operator would, for tests that kill or measure it. */
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
@@ -46,3 +46,12 @@ export async function startProcess(
   await server.start();
   return server;
 }
+
+/** Runs one of the operator's commands to its end, and resolves to `{ code, output }`. */
+export const runCommand = (settings, ...args) =>
+  new Promise((resolve) => {
+    const env = { ...process.env, ...settings };
+    execFile(process.execPath, [BIN, ...args], { env }, (error, out, errors) =>
+      resolve({ code: error?.code ?? 0, output: out + errors }),
+    );
+  });

@@ -1,5 +1,6 @@
 /** A new password, chosen by its owner or set by the operator, ends every other sign-in. */
 import { randomBytes } from "node:crypto";
+import { typedUsername } from "#protocol/schemas/signIn";
 import { notFound, Refusal } from "../infra/errors.js";
 import { accountOf, BUILT_IN } from "./builtInProvider.js";
 import { hashPassword, passwordMatches } from "./passwords.js";
@@ -19,7 +20,10 @@ async function replacePassword(db, subject, password, keptSessionId) {
 
 /** Resolves to a new, random password, or to nothing when nobody has that username. */
 export async function resetPassword(db, username) {
-  const account = await queries.findProviderAccount(db, username);
+  const account = await queries.findProviderAccount(
+    db,
+    typedUsername.catch("").parse(username),
+  );
   if (!account) return;
   const password = randomBytes(10).toString("hex").match(/.{5}/g).join("-");
   await replacePassword(db, account.subject, password);

@@ -3,12 +3,17 @@ import { readConfig } from "../infra/config.js";
 import { openDatabase } from "../infra/database/index.js";
 import { createLog } from "../infra/log.js";
 
+export function readSetup() {
+  const config = readConfig(process.env);
+  return { config, clock, log: createLog(config) };
+}
+
 /** Runs an operator's task on the server's data, whether or not the server is running. */
 export async function withDatabase(task) {
-  const config = readConfig(process.env);
-  const db = await openDatabase(config, createLog(config));
+  const setup = readSetup();
+  const db = await openDatabase(setup.config, setup.log);
   try {
-    return await task({ db, config, clock });
+    return await task({ ...setup, db });
   } finally {
     await db.destroy();
   }

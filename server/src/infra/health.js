@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { pingDatabase } from "./database/index.js";
 import { Refusal } from "./errors.js";
 
 const unreachable = (what) =>
@@ -15,10 +16,9 @@ export function addHealthRoute({ db, http }) {
     options: { onRequest: [], logLevel: "warn" },
     async handle(request, reply) {
       reply.header("cache-control", "no-store");
-      await db
-        .selectNoFrom((eb) => eb.lit(1).as("one"))
-        .execute()
-        .catch(() => Promise.reject(unreachable("database")));
+      await pingDatabase(db).catch(() =>
+        Promise.reject(unreachable("database")),
+      );
       return { status: "ok" };
     },
   });

@@ -4,7 +4,6 @@ import { openBus } from "./bus/index.js";
 import { openDatabase } from "./database/index.js";
 import { openFileStore } from "./fileStore.js";
 import { addHealthRoute } from "./health.js";
-import { demandEncryption } from "./http/encryption.js";
 import { createHttp } from "./http/index.js";
 import { createJobs } from "./jobs.js";
 import { createLog } from "./log.js";
@@ -47,7 +46,6 @@ export async function openInfra({
     parts: { config, clock, log, db, bus, files, jobs, http, sockets },
 
     async listen() {
-      demandEncryption(config);
       await http.app.listen({ port: config.port, host: config.host });
       return http.app.listeningOrigin;
     },

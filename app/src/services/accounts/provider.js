@@ -2,12 +2,14 @@
 import { AuthRequest } from "expo-auth-session";
 import { APP_SCHEME, SIGN_IN_RETURN } from "#protocol/links";
 import { strings } from "@/locales";
+import { inviteParams } from "./providerInvite";
 
 /** Resolves to `{ token, codeVerifier }`, or to null when the person backs out. */
 export async function askProvider(serverUrl) {
   const request = new AuthRequest({
     clientId: APP_SCHEME,
     redirectUri: SIGN_IN_RETURN.phone,
+    extraParams: inviteParams(),
   });
   const result = await request.promptAsync({
     authorizationEndpoint: `${serverUrl}/auth/provider`,

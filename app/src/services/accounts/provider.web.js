@@ -1,6 +1,7 @@
 /** In a browser the app leaves for the provider's page, and starts afresh when that sends it back. */
 import { SIGN_IN_RETURN } from "#protocol/links";
 import { strings } from "@/locales";
+import { inviteParams } from "./providerInvite";
 
 const KEY = "signIn";
 
@@ -29,7 +30,7 @@ export async function askProvider() {
     }),
   );
   location.assign(
-    `/auth/provider?${new URLSearchParams({ redirect_uri: SIGN_IN_RETURN.web, state, code_challenge: challenge })}`,
+    `/auth/provider?${new URLSearchParams({ redirect_uri: SIGN_IN_RETURN.web, state, code_challenge: challenge, ...inviteParams() })}`,
   );
   return null;
 }

@@ -3,9 +3,9 @@
  * bigints as numbers and json columns parsed; write a json column with `toJson`.
  */
 import { mkdir } from "node:fs/promises";
-import { join } from "node:path";
 import { Kysely } from "kysely";
-import { migrate } from "./migrate.js";
+import { SetupError } from "../config.js";
+import { loadMigrations, migrate } from "./migrate.js";
 
 export const toJson = JSON.stringify;
 
@@ -16,19 +16,34 @@ export const isUniqueViolation = ({ code }) =>
     "SQLITE_CONSTRAINT_PRIMARYKEY",
   ].includes(code);
 
-async function dialectFor({ databaseUrl, dataDir }, log) {
-  if (databaseUrl)
-    return (await import("./postgres.js")).postgresDialect(databaseUrl, log);
-  return (await import("./sqlite.js")).sqliteDialect(
-    join(dataDir, "chat.sqlite"),
-  );
+/** Each engine exports `createDialect`, `openSnapshot` and `inAnyOrder`. */
+export const engineFor = ({ databaseUrl }) =>
+  databaseUrl ? import("./postgres.js") : import("./sqlite.js");
+
+/** The database as it stands, with no migration applied. */
+export async function connectDatabase(config, log) {
+  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  const { createDialect } = await engineFor(config);
+  const db = new Kysely({ dialect: createDialect(config, log) });
+  try {
+    await pingDatabase(db);
+  } catch ({ message, code }) {
+    await db.destroy();
+    const setting = config.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
+    throw new SetupError(
+      `The database in ${setting} cannot be opened (${message || code}).`,
+    );
+  }
+  return db;
 }
 
+export const pingDatabase = (db) =>
+  db.selectNoFrom((eb) => eb.lit(1).as("one")).execute();
+
 export async function openDatabase(config, log) {
-  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-  const db = new Kysely({ dialect: await dialectFor(config, log) });
+  const db = await connectDatabase(config, log);
   try {
-    await migrate(db);
+    await migrate(db, await loadMigrations());
   } catch (error) {
     await db.destroy();
     throw error;

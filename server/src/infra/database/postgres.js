@@ -1,17 +1,73 @@
-import { PostgresDialect } from "kysely";
+import { PostgresDialect, sql } from "kysely";
 import pg from "pg";
+import { SECOND } from "#protocol/limits";
 
-export function postgresDialect(connectionString, log) {
-  // Our bigints are times and counts, all far below 2^53.
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+const ROWS_PER_FETCH = 2000;
 
-  const pool = new pg.Pool({ connectionString, types });
+// Our bigints are times and counts, all far below 2^53.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const optionsFor = ({ databaseUrl }) => ({
+  connectionString: databaseUrl,
+  connectionTimeoutMillis: 10 * SECOND,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  types,
+});
+
+export function createDialect(config, log) {
+  const pool = new pg.Pool(optionsFor(config));
   // A lost connection fails its query; without listeners it would also end the process.
   const report = (error) =>
     log.warn({ err: error }, "database connection lost");
   pool.on("error", report);
   pool.on("connect", (client) => client.on("error", report));
   return new PostgresDialect({ pool });
+}
+
+/** Every table as it stood at this moment, read a little at a time while writing goes on. */
+export async function openSnapshot(config) {
+  const client = new pg.Client(optionsFor(config));
+  await client.connect();
+  await client.query(
+    "begin isolation level repeatable read read only; select 1",
+  );
+
+  return {
+    async *rowsOf(table) {
+      await client.query(
+        `declare reader cursor for table ${pg.escapeIdentifier(table)}`,
+      );
+      let rows;
+      do {
+        ({ rows } = await client.query(`fetch ${ROWS_PER_FETCH} from reader`));
+        yield* rows;
+      } while (rows.length > 0);
+      await client.query("close reader");
+    },
+    close: () => client.end(),
+  };
+}
+
+/** Lets `insert()` add rows before the rows that they refer to. */
+export async function inAnyOrder(tx, insert) {
+  const { rows: keys } = await sql`
+    select relname as "table", conname as "name"
+    from pg_constraint join pg_class on pg_class.oid = conrelid
+    where contype = 'f' and not condeferrable and pg_table_is_visible(conrelid)`.execute(
+    tx,
+  );
+  async function alterKeys(timing) {
+    for (const { table, name } of keys)
+      await sql`alter table ${sql.id(table)} alter constraint ${sql.id(name)} ${timing}`.execute(
+        tx,
+      );
+  }
+
+  await alterKeys(sql`deferrable initially deferred`);
+  await insert();
+  await sql`set constraints all immediate`.execute(tx);
+  await alterKeys(sql`not deferrable`);
 }

@@ -1,7 +1,13 @@
 /** Kysely over SQLite: plain reads run here, on a read-only connection; all else goes to the worker. */
+import { join } from "node:path";
 import Database from "better-sqlite3";
-import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
-import { createStatementRunner } from "./sqliteStatements.js";
+import {
+  sql,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from "kysely";
+import { createStatementRunner, iterateRows } from "./sqliteStatements.js";
 import { startWriter } from "./sqliteWriter.js";
 
 class Connection {
@@ -66,9 +72,28 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export const sqliteDialect = (path) => ({
-  createDriver: () => createDriver(path),
+const pathOf = ({ dataDir }) => join(dataDir, "chat.sqlite");
+
+export const createDialect = (config) => ({
+  createDriver: () => createDriver(pathOf(config)),
   createAdapter: () => new TransactionalAdapter(),
   createQueryCompiler: () => new SqliteQueryCompiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),
 });
+
+/** Every table as it stood at this moment, read a row at a time while writing goes on. */
+export function openSnapshot(config) {
+  const database = new Database(pathOf(config), { readonly: true });
+  // A transaction takes its view with its first read.
+  database.exec("begin; select count(*) from sqlite_schema");
+  return {
+    rowsOf: (table) => iterateRows(database, `select * from "${table}"`),
+    close: () => database.close(),
+  };
+}
+
+/** Lets `insert()` add rows before the rows that they refer to. */
+export async function inAnyOrder(tx, insert) {
+  await sql`pragma defer_foreign_keys = on`.execute(tx);
+  await insert();
+}

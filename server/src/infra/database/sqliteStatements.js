@@ -11,6 +11,18 @@ function prepare(database, sql) {
   return { statement, conversions };
 }
 
+function convertRow(row, conversions) {
+  for (const { name, convert } of conversions)
+    if (row[name] !== null) row[name] = convert(row[name]);
+  return row;
+}
+
+/** For results too large to hold. */
+export function* iterateRows(database, sql) {
+  const { statement, conversions } = prepare(database, sql);
+  for (const row of statement.iterate()) yield convertRow(row, conversions);
+}
+
 export function createStatementRunner(database) {
   const prepared = new LRUCache({
     max: 1000,
@@ -29,10 +41,7 @@ export function createStatementRunner(database) {
       };
 
     const rows = statement.all(values);
-    for (const { name, convert } of conversions) {
-      for (const row of rows)
-        if (row[name] !== null) row[name] = convert(row[name]);
-    }
+    for (const row of rows) convertRow(row, conversions);
     return { rows };
   };
 }

@@ -31,6 +31,15 @@ export function readCertificate({ certFile, keyFile }) {
   }
 }
 
+/** Takes up a renewed certificate without dropping anyone. A broken one leaves the old in use. */
+export function reloadCertificate(server, tls, log) {
+  try {
+    server.setSecureContext(readCertificate(tls));
+  } catch (error) {
+    log.error({ err: error }, "kept the old certificate");
+  }
+}
+
 const familyOf = (address) => (isIPv6(address) ? "ipv6" : "ipv4");
 
 /** Closes plain connections that went around the proxy, before anything is read from them. */

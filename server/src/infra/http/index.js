@@ -13,7 +13,11 @@ import {
 } from "../errors.js";
 import { sessionTokenOf } from "./credentials.js";
 import { createDrain } from "./drain.js";
-import { admitOnlyProxies, readCertificate } from "./encryption.js";
+import {
+  admitOnlyProxies,
+  readCertificate,
+  reloadCertificate,
+} from "./encryption.js";
 import { registerRateLimits } from "./rateLimits.js";
 import { registerSecurityHeaders } from "./securityHeaders.js";
 import { registerWebApp } from "./webApp.js";
@@ -139,5 +143,12 @@ export async function createHttp({ config, log, authenticate }) {
     });
   }
 
-  return { app, route, routes, createLimit: limits.create, drain };
+  return {
+    app,
+    route,
+    routes,
+    createLimit: limits.create,
+    drain,
+    reloadCertificate: () => reloadCertificate(app.server, config.tls, log),
+  };
 }

@@ -1,0 +1,48 @@
+/** Tables as files of JSON lines, the same from either engine, so that a backup also moves between them. */
+import { createReadStream, createWriteStream } from "node:fs";
+import { join } from "node:path";
+import { createInterface } from "node:readline";
+import { pipeline } from "node:stream/promises";
+import { toJson } from "../database/index.js";
+
+/** Keeps an insert under both engines' limits on parameters. */
+const ROWS_PER_INSERT = 500;
+
+const fileOf = (folder, table) => join(folder, `${table}.jsonl`);
+
+/** Resolves to the number of rows written. */
+export async function writeTable(folder, table, rows) {
+  let count = 0;
+  async function* lines() {
+    for await (const row of rows) {
+      count += 1;
+      yield `${JSON.stringify(row)}\n`;
+    }
+  }
+  await pipeline(
+    lines,
+    createWriteStream(fileOf(folder, table), { flush: true }),
+  );
+  return count;
+}
+
+/** Resolves to the number of rows inserted. */
+export async function loadTable(tx, folder, { name, columns }) {
+  const jsonColumns = columns.filter(({ dataType }) => /^json/i.test(dataType));
+  const batch = [];
+  const insertBatch = () =>
+    tx.insertInto(name).values(batch.splice(0)).execute();
+  let count = 0;
+
+  for await (const line of createInterface({
+    input: createReadStream(fileOf(folder, name)),
+  })) {
+    const row = JSON.parse(line);
+    for (const { name: column } of jsonColumns)
+      if (row[column] !== null) row[column] = toJson(row[column]);
+    count += 1;
+    if (batch.push(row) === ROWS_PER_INSERT) await insertBatch();
+  }
+  if (batch.length > 0) await insertBatch();
+  return count;
+}
