@@ -1,8 +1,10 @@
 import { z } from "zod";
 import { MAX_LENGTH } from "../limits.js";
 import { ROLES } from "../permissions.js";
+import { MAX_LIST_OFFSET, PLACE_LENGTH } from "../places.js";
 import { fitsLength } from "../text.js";
-import { id, name, prose, time } from "./fields.js";
+import { person } from "./accounts.js";
+import { id, listOf, name, prose, time } from "./fields.js";
 
 const PICTOGRAPH = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20e3/u;
 
@@ -25,6 +27,8 @@ const color = z
   )
   .regex(/^#[\da-f]{6}$/, "A colour looks like #ff7a59.");
 
+export const ofGroup = z.object({ groupId: id });
+
 export const role = z.enum(ROLES);
 const visibility = z.enum(["private", "public"], "Choose private or public.");
 
@@ -42,7 +46,9 @@ export const newGroup = groupStyle.extend({
   endsAt: time.nullish(),
 });
 
-export const groupChanges = groupStyle.partial();
+export const groupChanges = groupStyle
+  .extend({ endsAt: time.describe("A later end for a campfire; owner only") })
+  .partial();
 
 export const group = z
   .object({
@@ -69,6 +75,39 @@ export const group = z
   })
   .meta({ id: "Group" });
 
+export const listedGroup = group
+  .pick({
+    id: true,
+    name: true,
+    emoji: true,
+    colorA: true,
+    colorB: true,
+    description: true,
+    endsAt: true,
+    verified: true,
+    memberCount: true,
+  })
+  .meta({ id: "ListedGroup" });
+
+export const member = person.extend({ role }).meta({ id: "Member" });
+
+export const roleChange = z.object({
+  role: role.exclude(["owner"], "The role is admin or member."),
+});
+
+export const handOver = z.object({
+  userId: id,
+  leave: z.boolean().default(false).describe("Otherwise I stay, as an admin"),
+});
+
+export const listSearch = z.object({
+  q: prose("A search", PLACE_LENGTH.search).default(""),
+  offset: z.coerce.number().int().min(0).max(MAX_LIST_OFFSET).default(0),
+});
+
+export const pageOf = (item) =>
+  listOf(item).extend({ nextOffset: z.int().nullable() });
+
 export const inviteCode = z
   .string()
   .max(64)
@@ -79,6 +118,8 @@ export const invite = z
     code: z.string(),
     url: z.string(),
     groupId: id,
+    createdBy: id,
+    creatorName: z.string(),
     expiresAt: time.nullable(),
   })
   .meta({ id: "Invite" });

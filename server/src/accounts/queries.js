@@ -1,4 +1,5 @@
 import { inChunks } from "../infra/collections.js";
+import { withSearchName } from "../infra/database/search.js";
 
 const PERSON = ["id", "displayName", "avatarUrl"];
 const PROFILE = [...PERSON, "hidePresence"];
@@ -16,14 +17,18 @@ export const listProfiles = (db, userIds) =>
   );
 
 export const updateUser = (db, userId, changes) =>
-  db.updateTable("users").set(changes).where("id", "=", userId).execute();
+  db
+    .updateTable("users")
+    .set(withSearchName(changes, "displayName"))
+    .where("id", "=", userId)
+    .execute();
 
 /** Resolves to the id of whoever has this identity, whether new or not. */
 export const ensureUser = async (tx, user) =>
   (
     await tx
       .insertInto("users")
-      .values(user)
+      .values(withSearchName(user, "displayName"))
       .onConflict((conflict) =>
         conflict
           .columns(["issuer", "subject"])

@@ -1,25 +1,22 @@
-import { CAMPFIRE_MAX_LIFE, CAMPFIRE_MIN_LIFE, MINUTE } from "#protocol/limits";
-import { standingOf } from "#protocol/places";
+import { SECOND } from "#protocol/limits";
+import {
+  problemWithEnd,
+  problemWithExtension,
+  standingOf,
+} from "#protocol/places";
 import { toIso } from "../infra/clock.js";
-import { invalid } from "../infra/errors.js";
+import { inChunks } from "../infra/collections.js";
+import { invalid, notFound } from "../infra/errors.js";
 import { newId } from "../infra/ids.js";
+import { reindex } from "./exploreQueries.js";
+import { insertMember } from "./memberQueries.js";
 import * as queries from "./queries.js";
 
-/** "One hour from now" is a little less by the time that it arrives. */
-const FORM_FILLING_SLACK = 5 * MINUTE;
-
-function campfireEnd({ isCampfire, endsAt }, now) {
-  if (!isCampfire) return null;
-  const life = Date.parse(endsAt) - now;
-  if (
-    life >= CAMPFIRE_MIN_LIFE - FORM_FILLING_SLACK &&
-    life <= CAMPFIRE_MAX_LIFE
-  )
-    return now + life;
-  throw invalid("A campfire ends between 1 hour and 90 days from now.");
+function refuseIf(problem) {
+  if (problem) throw invalid(problem);
 }
 
-export function createGroups({ db, clock, access }) {
+export function createGroups({ db, clock, jobs, access, events }) {
   const present = (row) => ({
     ...row,
     ...standingOf(row, clock.now()),
@@ -28,10 +25,51 @@ export function createGroups({ db, clock, access }) {
     createdAt: toIso(row.createdAt),
   });
 
-  const find = async (groupId) => present(await queries.findGroup(db, groupId));
+  async function find(groupId) {
+    const row = await queries.findGroup(db, groupId);
+    if (!row) throw notFound();
+    return present(row);
+  }
+
+  /** Tells the members, or those among them who see `channelId`, to fetch the group again. */
+  const announce = async (groupId, channelId) =>
+    access.audience.toGroup(
+      await access.assumed(groupId),
+      { type: "group.updated", groupId },
+      { channelId },
+    );
+
+  /** Stores what `decide(row, access)` returns, under the group's lock. Resolves to the row as it was. */
+  async function revise(groupId, decide) {
+    const old = await access.change(groupId, async (tx, before) => {
+      const row = await queries.findGroup(tx, groupId);
+      const revised = decide(row, before);
+      await queries.updateGroup(tx, groupId, revised);
+      await reindex(tx, { ...row, ...revised });
+      return row;
+    });
+    await announce(groupId);
+    return old;
+  }
+
+  // Every write checks the end for itself. This tells open sockets, and voice through the new version.
+  jobs.every(SECOND, async function announceEnds() {
+    for (const { id } of await queries.listUnannouncedEnds(db, clock.now()))
+      await revise(id, (row, before) => ({ isEndAnnounced: before.isClosed }));
+  });
 
   return {
     find,
+    announce,
+
+    /** Those of the groups that exist, in the order given. */
+    async findAll(groupIds) {
+      const rows = await inChunks(groupIds, (ids) =>
+        queries.listGroups(db, ids),
+      );
+      const byId = new Map(rows.map((row) => [row.id, present(row)]));
+      return groupIds.flatMap((id) => byId.get(id) ?? []);
+    },
 
     /** A person's groups, or just one of them, each with their membership, in the order of Home. */
     listOf: async (userId, groupId) =>
@@ -49,16 +87,18 @@ export function createGroups({ db, clock, access }) {
         ...style,
         id: newId(),
         ownerId: userId,
-        endsAt: campfireEnd({ isCampfire, endsAt }, now),
+        endsAt: isCampfire ? Date.parse(endsAt) : null,
         createdAt: now,
       };
+      if (isCampfire) refuseIf(problemWithEnd(group.endsAt, now));
       const moveIn = async (tx) => {
-        await queries.insertMember(tx, {
+        await insertMember(tx, {
           groupId: group.id,
           userId,
           role: "owner",
           joinedAt: now,
         });
+        await reindex(tx, group);
         await furnish(tx, group.id);
       };
       await access.change(group.id, moveIn, {
@@ -67,14 +107,44 @@ export function createGroups({ db, clock, access }) {
       return find(group.id);
     },
 
-    async update(userId, groupId, changes) {
-      const groupAccess = await access.demand(userId, "group.edit", {
-        groupId,
+    async update(userId, groupId, { endsAt, ...style }) {
+      const keepsName = ({ name }) => (style.name ?? name) === name;
+      const old = await revise(groupId, (row, before) => {
+        before.demand(userId, "group.edit");
+        const end = endsAt ? Date.parse(endsAt) : row.endsAt;
+        if (end !== row.endsAt) {
+          before.demand(userId, "group.extend");
+          refuseIf(problemWithExtension(end, row));
+        }
+        return {
+          ...style,
+          endsAt: end,
+          verified: row.verified && keepsName(row),
+        };
       });
-      if (Object.keys(changes).length > 0)
-        await queries.updateGroup(db, groupId, changes);
-      access.audience.toGroup(groupAccess, { type: "group.updated", groupId });
+      if (old.verified && !keepsName(old))
+        events.emit("badge.lost", { groupId, userId, oldName: old.name });
       return find(groupId);
     },
+
+    /** Resolves to whether that changed anything. `name` is the one that was looked at. */
+    async setVerified(groupId, verified, name) {
+      const old = await revise(groupId, (row) => {
+        refuseIf(
+          verified &&
+            row.name !== name &&
+            "The group was renamed meanwhile. Look at it again.",
+        );
+        return { verified };
+      });
+      return old.verified !== verified;
+    },
+
+    /** `demandRight(access)` refuses those who may not. Everything in the group goes with its row. */
+    remove: (groupId, demandRight) =>
+      access.change(groupId, async (tx, before) => {
+        demandRight?.(before);
+        await queries.deleteGroup(tx, groupId);
+      }),
   };
 }

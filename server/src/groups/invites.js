@@ -1,10 +1,11 @@
 import { randomInt } from "node:crypto";
 import { INVITE_LIFE } from "#protocol/limits";
 import { invitePath } from "#protocol/links";
+import { MAX_ACTIVE_INVITES } from "#protocol/places";
 import { inviteCode } from "#protocol/schemas/groups";
 import { toIso } from "../infra/clock.js";
-import { notFound, Refusal } from "../infra/errors.js";
-import * as queries from "./queries.js";
+import { conflict, notFound, Refusal } from "../infra/errors.js";
+import * as queries from "./inviteQueries.js";
 
 /** No 0, 1, I or O, which people mix up when they read a code aloud or type it. */
 const ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
@@ -19,11 +20,15 @@ const newCode = () =>
 /** One answer for unknown, revoked and expired codes. */
 const expired = () => new Refusal(404, "invite_expired", "Invite expired");
 
+const present = (invite, origin) => ({
+  ...invite,
+  url: origin + invitePath(invite.code),
+  expiresAt: toIso(invite.expiresAt),
+});
+
 export function createInvites({ db, clock, access, groups, members }) {
   const isUsable = (invite, groupAccess) =>
-    !invite.revoked &&
-    (invite.expiresAt === null || invite.expiresAt > clock.now()) &&
-    !groupAccess.isClosed;
+    !invite.revoked && invite.expiresAt > clock.now() && !groupAccess.isClosed;
 
   async function findOrRefuse(source, code) {
     const invite = await queries.findInvite(source, code);
@@ -44,6 +49,11 @@ export function createInvites({ db, clock, access, groups, members }) {
     async create(userId, groupId, origin) {
       await access.demand(userId, "invite.create", { groupId });
       const createdAt = clock.now();
+      const active = await queries.listActiveInvites(db, groupId, createdAt);
+      if (active.length >= MAX_ACTIVE_INVITES)
+        throw conflict(
+          `A group can have at most ${MAX_ACTIVE_INVITES} invites at once. Revoke some first.`,
+        );
       const invite = {
         code: newCode(),
         groupId,
@@ -52,11 +62,16 @@ export function createInvites({ db, clock, access, groups, members }) {
         expiresAt: createdAt + INVITE_LIFE,
       };
       await queries.insertInvite(db, invite);
-      return {
-        ...invite,
-        url: origin + invitePath(invite.code),
-        expiresAt: toIso(invite.expiresAt),
-      };
+      return present(await queries.findInvite(db, invite.code), origin);
+    },
+
+    async list(userId, groupId, origin) {
+      const { isClosed } = await access.demand(userId, "invite.list", {
+        groupId,
+      });
+      if (isClosed) return [];
+      const active = await queries.listActiveInvites(db, groupId, clock.now());
+      return active.map((invite) => present(invite, origin));
     },
 
     /** What the link's page shows, to anyone who holds the code. `userId` may be null. */

@@ -1,21 +1,21 @@
-import { z } from "zod";
-import { MINUTE } from "#protocol/limits";
-import { id } from "#protocol/schemas/fields";
 import * as schemas from "#protocol/schemas/groups";
-import { originOf } from "../infra/http/credentials.js";
 
-const ofGroup = z.object({ groupId: id });
-const ofInvite = z.object({ code: schemas.inviteCode });
+export function addRoutes({ http, groups, explore }) {
+  http.route({
+    method: "GET",
+    url: "/explore",
+    summary:
+      "Public groups, by how well their name matches `q` and then alphabetically",
+    query: schemas.listSearch,
+    answer: schemas.pageOf(schemas.listedGroup),
+    handle: ({ query }) => explore(query),
+  });
 
-/** With 32^8 codes, this makes guessing one hopeless. */
-const CODE_GUESSES = { max: 200, per: 10 * MINUTE };
-
-export function addRoutes({ config, http, groups, members, invites }) {
   http.route({
     method: "PATCH",
     url: "/groups/:groupId",
-    summary: "Change a group's name, style or visibility",
-    params: ofGroup,
+    summary: "Change a group's name, style or visibility, or extend a campfire",
+    params: schemas.ofGroup,
     body: schemas.groupChanges,
     answer: schemas.group,
     handle: ({ userId, params, body }) =>
@@ -23,64 +23,13 @@ export function addRoutes({ config, http, groups, members, invites }) {
   });
 
   http.route({
-    method: "POST",
-    url: "/groups/:groupId/join",
-    summary: "Join a public group",
-    params: ofGroup,
-    answer: schemas.group,
-    handle: ({ userId, params }) => members.joinPublic(userId, params.groupId),
-  });
-
-  http.route({
     method: "DELETE",
-    url: "/groups/:groupId/members/:userId",
-    summary: "Leave a group, or remove a member",
-    params: ofGroup.extend({ userId: id }),
+    url: "/groups/:groupId",
+    summary: "Delete a group with everything in it",
+    params: schemas.ofGroup,
     handle: ({ userId, params }) =>
-      members.remove(userId, params.groupId, params.userId),
-  });
-
-  http.route({
-    method: "POST",
-    url: "/groups/:groupId/invites",
-    summary: "Make an invite that lasts 7 days",
-    params: ofGroup,
-    answer: schemas.invite,
-    handle: (request) =>
-      invites.create(
-        request.userId,
-        request.params.groupId,
-        originOf(request, config),
+      groups.remove(params.groupId, (access) =>
+        access.demand(userId, "group.delete"),
       ),
-  });
-
-  http.route({
-    method: "GET",
-    url: "/invites/:code",
-    summary: "What an invite leads to",
-    isPublic: true,
-    limit: CODE_GUESSES,
-    params: ofInvite,
-    answer: schemas.invitePreview,
-    handle: ({ userId, params }) => invites.preview(userId, params.code),
-  });
-
-  http.route({
-    method: "POST",
-    url: "/invites/:code/join",
-    summary: "Join by an invite",
-    limit: CODE_GUESSES,
-    params: ofInvite,
-    answer: schemas.group,
-    handle: ({ userId, params }) => invites.join(userId, params.code),
-  });
-
-  http.route({
-    method: "DELETE",
-    url: "/invites/:code",
-    summary: "Revoke an invite",
-    limit: CODE_GUESSES,
-    params: ofInvite,
-    handle: ({ userId, params }) => invites.revoke(userId, params.code),
   });
 }
