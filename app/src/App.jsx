@@ -11,11 +11,13 @@ import Backdrop from "@/components/layout/Backdrop";
 import Toasts from "@/components/layout/Toasts";
 import { preloadAll } from "@/components/ui/onDemand";
 import Pending from "@/components/ui/Pending";
+import { MediaSourceContext } from "@/context/mediaSource";
 import { ThemeProvider, useTheme } from "@/context/theme";
 import { WindowSizeProvider } from "@/context/windowSize";
 import { useSession } from "@/hooks/accounts/useSession";
 import Navigator from "@/navigation/Navigator";
 import { restoreSession } from "@/services/accounts/session";
+import { mediaSource } from "@/services/media/source";
 import { queryClient } from "@/services/queryClient";
 import "@/services/sync";
 
@@ -54,7 +56,9 @@ const App = () => (
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>
             <WindowSizeProvider>
-              <Shell />
+              <MediaSourceContext value={mediaSource}>
+                <Shell />
+              </MediaSourceContext>
             </WindowSizeProvider>
           </ThemeProvider>
         </QueryClientProvider>

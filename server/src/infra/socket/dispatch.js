@@ -15,8 +15,12 @@ const sendError = (connection, event, error) =>
 export function createDispatch({ clock, log }) {
   const handlers = new Map();
 
+  let activeCount = 0;
+  let onIdle = null;
+
   async function dispatch(connection, data) {
     let event, handler;
+    activeCount += 1;
     try {
       event = readEvent(data);
       handler = handlers.get(event.type);
@@ -32,12 +36,20 @@ export function createDispatch({ clock, log }) {
         handler && event,
         toRefusal(error, log),
       );
+    } finally {
+      if (--activeCount === 0) onIdle?.();
     }
   }
 
   return {
     dispatch,
     handlers,
+
+    /** Resolves once every event under way has been answered. */
+    idle: () =>
+      new Promise((resolve) =>
+        activeCount === 0 ? resolve() : (onIdle = resolve),
+      ),
 
     /**
      * Adds a client event: `{ type, summary, fields, handle(connection, fields) }`.
