@@ -1,7 +1,8 @@
 /** Stores a batch of sends in one commit. */
-import { groupBy } from "../infra/collections.js";
+import { mentionsIn } from "#protocol/markup";
+import { distinct, groupBy } from "../infra/collections.js";
 import { isUniqueViolation } from "../infra/database/index.js";
-import { conflict } from "../infra/errors.js";
+import { conflict, invalid } from "../infra/errors.js";
 import { newId } from "../infra/ids.js";
 import * as queries from "./queries.js";
 
@@ -12,7 +13,7 @@ class StaleAccess extends Error {}
 
 const keyOf = ({ authorId, clientId }) => `${authorId} ${clientId}`;
 
-export function createCommit({ db, clock, access }) {
+export function createCommit({ db, clock, access, media }) {
   /** Memory is enough to allow a send, since the commit checks the version; a refusal asks the database. */
   async function authorise({ authorId, channelId }, { trustMemory }) {
     const groupId = await access.groupIdOf(channelId);
@@ -20,6 +21,21 @@ export function createCommit({ db, clock, access }) {
     if (assumed && assumed.allows(authorId, "message.send", { channelId }))
       return assumed;
     return access.ofGroup(groupId);
+  }
+
+  async function checkReferences({
+    authorId,
+    channelId,
+    parentId,
+    attachments,
+  }) {
+    if (parentId) {
+      const [parent] = await queries.listPositions(db, [parentId]);
+      if (parent?.channelId !== channelId)
+        throw invalid("A reply must be to a message in the same channel.");
+    }
+    if (attachments?.length)
+      await media.checkAttachable(authorId, distinct(attachments));
   }
 
   async function numberAndInsert(tx, accepted) {
@@ -46,6 +62,11 @@ export function createCommit({ db, clock, access }) {
       tx,
       accepted.map(({ row }) => row),
     );
+    for (const { row, mediaIds } of accepted) {
+      if (mediaIds.length === 0) continue;
+      const { id: messageId, channelId, authorId } = row;
+      await media.attach(tx, { messageId, channelId, authorId, mediaIds });
+    }
   }
 
   async function commitTogether(sends, options) {
@@ -69,7 +90,12 @@ export function createCommit({ db, clock, access }) {
         channelId,
       });
       if (refusal) return refusal;
+      if (send.parentId || send.attachments) {
+        const fault = await checkReferences(send).catch((error) => error);
+        if (fault) return fault;
+      }
 
+      const mediaIds = distinct(send.attachments);
       const row = {
         id: newId(),
         channelId,
@@ -79,10 +105,15 @@ export function createCommit({ db, clock, access }) {
         authorId,
         clientId,
         text,
+        parentId: send.parentId ?? null,
+        mentions: mentionsIn(text).filter((userId) =>
+          groupAccess.shows(userId, channelId),
+        ),
+        attachmentCount: mediaIds.length,
         createdAt,
       };
       known.set(keyOf(send), row);
-      return { row, groupAccess, isNew: true };
+      return { row, groupAccess, mediaIds, isNew: true };
     }
 
     const outcomes = [];

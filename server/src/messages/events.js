@@ -1,6 +1,6 @@
 import * as schemas from "#protocol/schemas/messages";
 
-export function addEvents({ sockets, sending, history, marks }) {
+export function addEvents({ sockets, sending, history, marks, typing }) {
   sockets.event({
     type: "message.send",
     summary: "Send a message; answered by `message.status` once it is on disk",
@@ -27,6 +27,13 @@ export function addEvents({ sockets, sending, history, marks }) {
         error,
       });
     },
+  });
+
+  sockets.event({
+    type: "typing",
+    summary: "I am typing in a channel; repeat it every 3 seconds",
+    fields: schemas.typingEvent,
+    handle: ({ userId }, { channelId }) => typing.start(userId, channelId),
   });
 
   sockets.event({

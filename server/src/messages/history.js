@@ -51,6 +51,14 @@ export function createHistory({ db, access, present }) {
       };
     },
 
+    /** One message, for someone who can see its channel. */
+    async find(userId, messageId) {
+      const [row] = await queries.listMessages(db, [messageId]);
+      if (!row) throw notFound();
+      await access.demand(userId, "channel.view", { channelId: row.channelId });
+      return (await present([row]))[0];
+    },
+
     async changes(userId, channelId, since) {
       const { revision } = await headFor(userId, channelId);
       const rows = await queries.listChangedSince(

@@ -1,12 +1,13 @@
-/** How far each member has received and read each channel. */
-import { createBatches } from "../infra/batches.js";
-import { distinct } from "../infra/collections.js";
+/** How far each member has received and read each channel. Receipts share a few commits a second. */
+import { distinct, groupBy, inChunks } from "../infra/collections.js";
+import * as markQueries from "./markQueries.js";
+import { createPace } from "./pace.js";
 import * as queries from "./queries.js";
 
-const MAX_BATCH = 2000;
+const REST_BETWEEN_COMMITS = 200;
 
-export function createMarks({ db, access }) {
-  /** Many receipts from one person for one channel come down to the furthest of each kind. */
+export function createMarks({ db, clock, log, access, ticks, events }) {
+  /** Many receipts of one kind from one person for one channel come down to the furthest. */
   async function furthestOf(receipts) {
     const rows = await queries.listPositions(
       db,
@@ -14,57 +15,77 @@ export function createMarks({ db, access }) {
     );
     const messages = new Map(rows.map((row) => [row.id, row]));
     const furthest = new Map();
-    for (const { userId, channelId, messageId, isRead } of receipts) {
+    for (const { userId, channelId, messageId, column } of receipts) {
       const message = messages.get(messageId);
       if (message?.channelId !== channelId) continue;
-      const key = `${channelId} ${userId}`;
-      const mark = furthest.get(key) ?? {
-        channelId,
-        userId,
-        delivered: 0,
-        read: 0,
-      };
-      mark.delivered = Math.max(mark.delivered, message.position);
-      if (isRead) mark.read = Math.max(mark.read, message.position);
-      furthest.set(key, mark);
+      const { position } = message;
+      const key = channelId + column + userId;
+      if (position > (furthest.get(key)?.position ?? 0))
+        furthest.set(key, { userId, channelId, column, position });
     }
-    // In key order, so that two nodes never wait for each other's rows.
-    return [...furthest.keys()].sort().map((key) => furthest.get(key));
+    return furthest.values();
   }
 
-  async function store(receipts) {
-    const marks = await furthestOf(receipts);
+  /** People who reached the same message move in one statement. */
+  function toMoves(marks) {
+    const together = groupBy(
+      marks,
+      ({ channelId, column, position }) => channelId + column + position,
+    );
+    // In key order, so that two nodes take a channel's rows in the same order.
+    return [...together.keys()].sort().map((key) => {
+      const alike = together.get(key);
+      return { ...alike[0], userIds: alike.map(({ userId }) => userId) };
+    });
+  }
+
+  async function announceRead({ channelId, position }, readers) {
+    const groupId = await access.groupIdOf(channelId);
+    for (const { userId } of readers) {
+      const mark = { groupId, channelId, position };
+      access.audience.toUser(userId, { type: "read.updated", ...mark });
+      events.emit("read", { userId, ...mark });
+    }
+  }
+
+  async function storeReceipts(receipts) {
+    const moves = toMoves(await furthestOf(receipts));
+    const advance = (tx, move) =>
+      inChunks(move.userIds, (userIds) =>
+        markQueries.advanceMarks(tx, { ...move, userIds }),
+      );
     const moved = await db
       .transaction()
-      .execute((tx) =>
-        Promise.all(marks.map((mark) => queries.advanceMark(tx, mark))),
-      );
-    for (const [index, { userId, channelId, read }] of marks.entries()) {
-      if (moved[index]?.readPosition !== read || read === 0) continue;
-      const groupId = await access.groupIdOf(channelId);
-      access.audience.toUser(userId, {
-        type: "read.updated",
-        groupId,
-        channelId,
-        position: read,
-      });
+      .execute((tx) => Promise.all(moves.map((move) => advance(tx, move))));
+
+    for (const [index, move] of moves.entries()) {
+      if (moved[index].length === 0) continue;
+      ticks.review(move.channelId);
+      if (move.column === "readPosition")
+        await announceRead(move, moved[index]);
     }
-    return [];
   }
 
-  const batches = createBatches({ maxSize: MAX_BATCH, process: store });
+  const pace = createPace({
+    clock,
+    log,
+    restMs: REST_BETWEEN_COMMITS,
+    work: storeReceipts,
+  });
 
   return {
     /** Someone who cannot see the channel has no marks in it, so their receipt changes nothing. */
-    record: (userId, { channelId, messageId }, { isRead }) =>
-      batches.add({ userId, channelId, messageId, isRead }),
+    record(userId, { channelId, messageId }, { isRead }) {
+      const column = isRead ? "readPosition" : "deliveredPosition";
+      pace.add({ userId, channelId, messageId, column });
+    },
 
     /** A map from channel id to its unread count, for all of a person's groups or for one. */
     async unreadCounts(userId, groupId) {
-      const rows = await queries.countUnread(db, userId, groupId);
+      const rows = await markQueries.countUnread(db, userId, groupId);
       return new Map(rows.map(({ channelId, count }) => [channelId, count]));
     },
 
-    settled: batches.settled,
+    close: pace.close,
   };
 }

@@ -1,5 +1,9 @@
-import { UNREAD_CAP } from "#protocol/limits";
 import { inChunks } from "../infra/collections.js";
+import { toJson } from "../infra/database/index.js";
+
+/** Most messages have no mentions and no reactions, and null costs nothing to store or to parse. */
+const toJsonOrNull = (value) =>
+  value && Object.keys(value).length > 0 ? toJson(value) : null;
 
 const inChannel = (db, channelId) =>
   db.selectFrom("messages").selectAll().where("channelId", "=", channelId);
@@ -12,12 +16,12 @@ export const listByClientIds = (db, clientIds) =>
     .execute();
 
 /** Takes the channel's next `count` positions and revisions, and its lock until the commit. */
-export const reserveNumbers = (tx, channelId, count) =>
+export const reserveNumbers = (tx, channelId, count, revisionCount = count) =>
   tx
     .updateTable("channels")
     .set((eb) => ({
       lastPosition: eb("lastPosition", "+", count),
-      lastRevision: eb("lastRevision", "+", count),
+      lastRevision: eb("lastRevision", "+", revisionCount),
     }))
     .where("id", "=", channelId)
     .returning((eb) => [
@@ -32,7 +36,41 @@ export const reserveNumbers = (tx, channelId, count) =>
     .executeTakeFirst();
 
 export const insertMessages = (tx, rows) =>
-  tx.insertInto("messages").values(rows).execute();
+  tx
+    .insertInto("messages")
+    .values(
+      rows.map((row) => ({ ...row, mentions: toJsonOrNull(row.mentions) })),
+    )
+    .execute();
+
+export const updateMessage = (tx, row) =>
+  tx
+    .updateTable("messages")
+    .set({
+      revision: row.revision,
+      text: row.text,
+      parentId: row.parentId,
+      mentions: toJsonOrNull(row.mentions),
+      reactions: toJsonOrNull(row.reactions),
+      attachmentCount: row.attachmentCount,
+      editedAt: row.editedAt,
+      deletedAt: row.deletedAt,
+    })
+    .where("id", "=", row.id)
+    .execute();
+
+export const listMessages = (db, messageIds) =>
+  inChunks(messageIds, (ids) =>
+    db.selectFrom("messages").selectAll().where("id", "in", ids).execute(),
+  );
+
+export const listWrittenBy = (db, authorId) =>
+  db
+    .selectFrom("messages")
+    .select(["id", "channelId"])
+    .where("authorId", "=", authorId)
+    .where("deletedAt", "is", null)
+    .execute();
 
 export const listPositions = (db, messageIds) =>
   inChunks(messageIds, (ids) =>
@@ -85,53 +123,14 @@ export const listChangedSince = (db, channelId, revision, limit) =>
     .limit(limit)
     .execute();
 
-/** Resolves to the marks as they now stand, or to nothing when they were there already. */
-export const advanceMark = (tx, { channelId, userId, delivered, read }) => {
-  const atLeast = (eb, column, position) =>
-    eb
-      .case()
-      .when(column, "<", position)
-      .then(position)
-      .else(eb.ref(column))
-      .end();
-  return tx
-    .updateTable("marks")
-    .set((eb) => ({
-      deliveredPosition: atLeast(eb, "deliveredPosition", delivered),
-      readPosition: atLeast(eb, "readPosition", read),
-    }))
-    .where("channelId", "=", channelId)
-    .where("userId", "=", userId)
-    .where((eb) =>
-      eb("deliveredPosition", "<", delivered).or("readPosition", "<", read),
-    )
-    .returningAll()
-    .executeTakeFirst();
-};
-
-/** Only channels with something past the read mark are looked into, and only as far as the cap. */
-export const countUnread = (db, userId, groupId) =>
+/** Who wrote each of the messages that can carry a tick, oldest first. */
+export const listAuthorship = (db, channelId, first, last) =>
   db
-    .selectFrom("marks")
-    .innerJoin("channels", "channels.id", "marks.channelId")
-    .select((eb) => {
-      const unread = eb
-        .selectFrom("messages")
-        .select("position")
-        .whereRef("messages.channelId", "=", "marks.channelId")
-        .whereRef("position", ">", "readPosition")
-        .where("authorId", "!=", userId)
-        .orderBy("position")
-        .limit(UNREAD_CAP);
-      return [
-        "channelId",
-        eb
-          .selectFrom(unread.as("unread"))
-          .select(eb.fn.countAll().as("count"))
-          .as("count"),
-      ];
-    })
-    .where("userId", "=", userId)
-    .whereRef("lastPosition", ">", "readPosition")
-    .$if(Boolean(groupId), (query) => query.where("groupId", "=", groupId))
+    .selectFrom("messages")
+    .select(["id", "authorId", "position"])
+    .where("channelId", "=", channelId)
+    .where("position", ">=", first)
+    .where("position", "<=", last)
+    .where("kind", "=", "user")
+    .orderBy("position")
     .execute();

@@ -4,8 +4,8 @@ import { createCommit } from "./commit.js";
 
 const MAX_BATCH = 500;
 
-export function createSending({ db, clock, access, present, events }) {
-  const commit = createCommit({ db, clock, access });
+export function createSending({ db, clock, access, media, present, events }) {
+  const commit = createCommit({ db, clock, access, media });
 
   async function commitAndPublish(sends) {
     const outcomes = await commit(sends);
