@@ -8,6 +8,7 @@ import {
 import { MAX_PEOPLE_PER_LOOKUP, SHORTCODE } from "../messages.js";
 import { person } from "./accounts.js";
 import { id, prose, time } from "./fields.js";
+import { media } from "./media.js";
 
 const text = prose("A message", MAX_LENGTH.message);
 
@@ -133,7 +134,7 @@ export const message = z
     parentId: id.nullable(),
     parent: quote.nullable(),
     mentions: z.array(id),
-    attachments: z.array(z.looseObject({})),
+    attachments: z.array(media),
     reactions: z.record(z.string(), z.array(id)),
     createdAt: time,
     editedAt: time.nullable(),

@@ -1,5 +1,6 @@
 /** Reading a channel: its pages, and what changed in it since a revision. */
 import { MAX_CATCH_UP } from "#protocol/limits";
+import { toPlainText } from "#protocol/markup";
 import { notFound } from "../infra/errors.js";
 import * as queries from "./queries.js";
 
@@ -28,7 +29,37 @@ export function createHistory({ db, access, present }) {
     return found.position;
   }
 
+  const listByIds = async (messageIds) =>
+    present(await queries.listMessages(db, messageIds));
+
+  async function find(userId, messageId) {
+    const [message] = await listByIds([messageId]);
+    if (!message) throw notFound();
+    await access.demand(userId, "channel.view", {
+      channelId: message.channelId,
+    });
+    return message;
+  }
+
   return {
+    /** Checks no access, and keeps no order. */
+    listByIds,
+    find,
+
+    async findForReport(userId, messageId) {
+      const message = await find(userId, messageId);
+      const { id, groupId, authorId, attachments, deletedAt } = message;
+      if (deletedAt) throw notFound();
+      const text = toPlainText(message);
+      return {
+        id,
+        groupId,
+        authorId,
+        text,
+        attachmentCount: attachments.length,
+      };
+    },
+
     async page(userId, channelId, query) {
       const head = await headFor(userId, channelId);
       const anchorId = query.before ?? query.after ?? query.around;
@@ -49,14 +80,6 @@ export function createHistory({ db, access, present }) {
         hasNewer: last < head.position,
         revision: head.revision,
       };
-    },
-
-    /** One message, for someone who can see its channel. */
-    async find(userId, messageId) {
-      const [row] = await queries.listMessages(db, [messageId]);
-      if (!row) throw notFound();
-      await access.demand(userId, "channel.view", { channelId: row.channelId });
-      return (await present([row]))[0];
     },
 
     async changes(userId, channelId, since) {

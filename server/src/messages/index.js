@@ -1,8 +1,7 @@
-/**
- * Messages: sending, history, changes, marks and typing. Its `events` fire on the node that stored the change:
- * "sent" and "deleted" (message, groupAccess), and "read" ({ userId, groupId, channelId, position }).
- */
+/** Messages: sending, history, changes, marks and typing. Emits "sent" (message, groupAccess) on the node that stored it. */
 import { EventEmitter } from "node:events";
+import { createCustomEmoji } from "./customEmoji.js";
+import { addEmojiRoutes } from "./emojiRoutes.js";
 import { addEvents } from "./events.js";
 import { createHistory } from "./history.js";
 import { createMarks } from "./marks.js";
@@ -21,23 +20,35 @@ export async function setUp(parts) {
   const sending = createSending({ ...parts, present, events });
   const history = createHistory({ ...parts, present });
   const revise = createRevise({ ...parts, present });
-  const revising = createRevising({ ...parts, revise, events });
-  const customEmoji = { list: async () => [] };
+  const revising = createRevising({ ...parts, revise });
+  const customEmoji = createCustomEmoji(parts);
   const reactions = createReactions({ ...parts, history, revise, customEmoji });
   const ticks = createTicks(parts);
-  const marks = createMarks({ ...parts, ticks, events });
+  const marks = createMarks({ ...parts, ticks });
   const typing = await createTyping(parts);
 
   events.on("sent", ({ authorId, channelId }) =>
     typing.stop(authorId, channelId),
   );
+  parts.media.events?.on("settled", (messageId) =>
+    revising
+      .renew(messageId)
+      .catch((error) =>
+        parts.log.error({ err: error }, "could not announce a converted file"),
+      ),
+  );
 
   addRoutes({ ...parts, sending, history, revising, reactions, ticks });
+  addEmojiRoutes({ ...parts, customEmoji });
   addEvents({ ...parts, sending, history, marks, typing });
   return {
     events,
     send: sending.send,
-    find: history.find,
+    page: history.page,
+    listByIds: history.listByIds,
+    findForReport: history.findForReport,
+    mark: marks.record,
+    removeAsModerator: revising.removeAsModerator,
     deleteAllBy: revising.deleteAllBy,
     unreadCounts: marks.unreadCounts,
 

@@ -6,7 +6,7 @@ import * as queries from "./queries.js";
 
 const REST_BETWEEN_COMMITS = 200;
 
-export function createMarks({ db, clock, log, access, ticks, events }) {
+export function createMarks({ db, clock, log, access, ticks }) {
   /** Many receipts of one kind from one person for one channel come down to the furthest. */
   async function furthestOf(receipts) {
     const rows = await queries.listPositions(
@@ -41,11 +41,8 @@ export function createMarks({ db, clock, log, access, ticks, events }) {
 
   async function announceRead({ channelId, position }, readers) {
     const groupId = await access.groupIdOf(channelId);
-    for (const { userId } of readers) {
-      const mark = { groupId, channelId, position };
-      access.audience.toUser(userId, { type: "read.updated", ...mark });
-      events.emit("read", { userId, ...mark });
-    }
+    const event = { type: "read.updated", groupId, channelId, position };
+    for (const { userId } of readers) access.audience.toUser(userId, event);
   }
 
   async function storeReceipts(receipts) {

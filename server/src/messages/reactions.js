@@ -17,7 +17,7 @@ export function createReactions({ accounts, history, revise, customEmoji }) {
       const emoji = canonicalReaction(typed);
       const isKnown = await isUsable(userId, messageId, emoji);
 
-      const { message } = await revise(messageId, (row, groupAccess) => {
+      return revise(messageId, (row, groupAccess) => {
         groupAccess.demand(userId, "message.send", {
           channelId: row.channelId,
         });
@@ -33,7 +33,6 @@ export function createReactions({ accounts, history, revise, customEmoji }) {
           );
         return reactions !== before && { reactions };
       });
-      return message;
     },
 
     async list(userId, messageId) {

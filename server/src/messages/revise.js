@@ -39,6 +39,6 @@ export function createRevise({ db, access, present }) {
         { type: "message.updated", message },
         { channelId },
       );
-    return { message, groupAccess, isChanged: outcome.isChanged };
+    return message;
   };
 }

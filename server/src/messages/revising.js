@@ -7,9 +7,9 @@ import * as queries from "./queries.js";
 /** Enough to keep the database busy, and few enough to let other writes in between. */
 const ERASED_AT_ONCE = 20;
 
-export function createRevising({ db, clock, media, revise, events }) {
-  async function edit(userId, messageId, text) {
-    const { message } = await revise(messageId, (row, groupAccess) => {
+export function createRevising({ db, clock, media, revise }) {
+  function edit(userId, messageId, text) {
+    return revise(messageId, (row, groupAccess) => {
       const { channelId } = row;
       groupAccess.demand(userId, "message.send", { channelId });
       if (row.deletedAt) throw notFound();
@@ -22,29 +22,24 @@ export function createRevising({ db, clock, media, revise, events }) {
       );
       return { text, mentions, editedAt: clock.now() };
     });
-    return message;
   }
 
   async function erase(messageId, authorise) {
-    const { message, groupAccess, isChanged } = await revise(
-      messageId,
-      (row, groupAccess) => {
-        authorise?.(row, groupAccess);
-        if (row.deletedAt) return null;
-        return {
-          text: "",
-          parentId: null,
-          mentions: null,
-          reactions: null,
-          attachmentCount: 0,
-          editedAt: null,
-          deletedAt: clock.now(),
-        };
-      },
-    );
+    const message = await revise(messageId, (row, groupAccess) => {
+      authorise?.(row, groupAccess);
+      if (row.deletedAt) return null;
+      return {
+        text: "",
+        parentId: null,
+        mentions: null,
+        reactions: null,
+        attachmentCount: 0,
+        editedAt: null,
+        deletedAt: clock.now(),
+      };
+    });
     // Also on a repeat, which then finishes a deletion that a crash cut short.
     await media.removeOf?.([messageId]);
-    if (isChanged) events.emit("deleted", message, groupAccess);
     return message;
   }
 
@@ -55,19 +50,30 @@ export function createRevising({ db, clock, media, revise, events }) {
       if (kind !== "user") throw forbidden();
     });
 
+  /** Its channel may be deleted at any moment, which leaves nothing to do. */
+  const unlessGone = (error) => {
+    if (error.status !== 404) throw error;
+  };
+
+  const removeAsModerator = (messageId) => erase(messageId).catch(unlessGone);
+
   async function deleteAllBy(userId) {
     const written = await queries.listWrittenBy(db, userId);
     while (written.length > 0)
       await Promise.all(
-        written.splice(0, ERASED_AT_ONCE).map(({ id }) => erase(id)),
+        written
+          .splice(0, ERASED_AT_ONCE)
+          .map(({ id }) => removeAsModerator(id)),
       );
   }
 
   return {
     edit,
     remove,
+    removeAsModerator,
     deleteAllBy,
     /** Sends a message out again, once one of its files has finished converting. */
-    renew: (messageId) => revise(messageId, (row) => !row.deletedAt && {}),
+    renew: (messageId) =>
+      revise(messageId, (row) => !row.deletedAt && {}).catch(unlessGone),
   };
 }

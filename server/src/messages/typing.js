@@ -25,7 +25,7 @@ export async function createTyping({
       group.deliver({
         channelId,
         userIds: Array.from(group.connections, ({ userId }) => userId).filter(
-          (userId) => presence.isViewing?.(userId, channelId),
+          (userId) => presence.isViewing(userId, channelId),
         ),
         event: {
           type: "typing",
