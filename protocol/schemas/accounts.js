@@ -9,9 +9,16 @@ export const person = z
   .meta({ id: "Person" });
 
 export const profile = person
-  .extend({ hidePresence: z.boolean() })
+  .extend({ hidePresence: z.boolean(), isModerator: z.boolean() })
   .meta({ id: "Profile" });
 
 export const profileChanges = z
   .object({ displayName, hidePresence: z.boolean() })
   .partial();
+
+export const deletion = z.object({
+  withContent: z
+    .stringbool()
+    .default(false)
+    .describe("Also delete my messages and media"),
+});

@@ -30,5 +30,8 @@ export const deleteBlock = (db, blockerId, blockedId) =>
     .where("blockedId", "=", blockedId)
     .execute();
 
-export const deleteBlocksBy = (db, blockerId) =>
-  db.deleteFrom("blocks").where("blockerId", "=", blockerId).execute();
+export const deleteBlocksOf = (db, userId) =>
+  db
+    .deleteFrom("blocks")
+    .where((eb) => eb.or({ blockerId: userId, blockedId: userId }))
+    .execute();

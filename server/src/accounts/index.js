@@ -8,6 +8,7 @@ import { createProfiles } from "./profiles.js";
 import { addRoutes } from "./routes.js";
 import { createSessions } from "./sessions.js";
 import { setUpSignIn } from "./signIn.js";
+import { createStanding } from "./standing.js";
 
 export { authenticate } from "./sessions.js";
 
@@ -17,7 +18,8 @@ export async function setUp(parts) {
   const profiles = createProfiles({ ...parts, events });
   const blocks = createBlocks({ ...parts, events, profiles });
   const signIn = await setUpSignIn({ ...parts, sessions });
+  const standing = createStanding({ ...parts, sessions, profiles, signIn });
 
   addRoutes({ ...parts, profiles, blocks });
-  return { events, sessions, profiles, blocks, signIn };
+  return { events, sessions, profiles, blocks, signIn, standing };
 }

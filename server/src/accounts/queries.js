@@ -2,7 +2,7 @@ import { inChunks } from "../infra/collections.js";
 import { withSearchName } from "../infra/database/search.js";
 
 const PERSON = ["id", "displayName", "avatarUrl"];
-const PROFILE = [...PERSON, "hidePresence"];
+const PROFILE = [...PERSON, "hidePresence", "isModerator"];
 
 export const findProfile = (db, userId) =>
   db
@@ -23,20 +23,18 @@ export const updateUser = (db, userId, changes) =>
     .where("id", "=", userId)
     .execute();
 
-/** Resolves to the id of whoever has this identity, whether new or not. */
-export const ensureUser = async (tx, user) =>
-  (
-    await tx
-      .insertInto("users")
-      .values(withSearchName(user, "displayName"))
-      .onConflict((conflict) =>
-        conflict
-          .columns(["issuer", "subject"])
-          .doUpdateSet({ issuer: user.issuer }),
-      )
-      .returning("id")
-      .executeTakeFirstOrThrow()
-  ).id;
+/** Resolves to whoever has this identity, whether new or not. */
+export const ensureUser = (tx, user) =>
+  tx
+    .insertInto("users")
+    .values(withSearchName(user, "displayName"))
+    .onConflict((conflict) =>
+      conflict
+        .columns(["issuer", "subject"])
+        .doUpdateSet({ issuer: user.issuer }),
+    )
+    .returning(["id", "suspendedAt"])
+    .executeTakeFirstOrThrow();
 
 export const insertSession = (tx, session) =>
   tx.insertInto("sessions").values(session).execute();
@@ -62,3 +60,22 @@ export const deleteSessionsOf = (db, userId, keptId = "") =>
     .where("userId", "=", userId)
     .where("id", "!=", keptId)
     .execute();
+
+/** Resolves to nothing if the account is being erased already. */
+export const insertErasure = (tx, erasure) =>
+  tx
+    .insertInto("erasures")
+    .values(erasure)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("userId")
+    .executeTakeFirst();
+
+export const listErasures = (db, before) =>
+  db
+    .selectFrom("erasures")
+    .selectAll()
+    .where("createdAt", "<=", before)
+    .execute();
+
+export const deleteErasure = (db, userId) =>
+  db.deleteFrom("erasures").where("userId", "=", userId).execute();

@@ -1,5 +1,6 @@
 import { SECOND } from "#protocol/limits";
 import { CLOSE_SIGNED_OUT } from "#protocol/links";
+import { Refusal } from "../infra/errors.js";
 import { digest, newId, newSecret } from "../infra/ids.js";
 import * as queries from "./queries.js";
 
@@ -52,13 +53,15 @@ export async function createSessions({
       const sessionToken = newSecret();
       const createdAt = clock.now();
       const profile = await db.transaction().execute(async (tx) => {
-        const userId = await queries.ensureUser(tx, {
+        const { id: userId, suspendedAt } = await queries.ensureUser(tx, {
           id: newId(),
           issuer,
           subject,
           displayName,
           createdAt,
         });
+        if (suspendedAt !== null)
+          throw new Refusal(403, "suspended", "This account is suspended.");
         await queries.insertSession(tx, {
           id: newId(),
           tokenHash: digest(sessionToken),

@@ -2,7 +2,7 @@
 import { distinct } from "../infra/collections.js";
 import { toSearchName } from "../infra/database/search.js";
 import { listMatches, RANKS } from "./exploreQueries.js";
-import { pageAcross } from "./paging.js";
+import { pageAcross } from "../infra/paging.js";
 
 const MAX_WORDS = 6;
 

@@ -1,7 +1,7 @@
 import { ROLES } from "#protocol/permissions";
 import { conflict, forbidden, notFound } from "../infra/errors.js";
 import * as queries from "./memberQueries.js";
-import { pageAcross } from "./paging.js";
+import { pageAcross } from "../infra/paging.js";
 import { findGroup } from "./queries.js";
 
 /** Refuses unless `userId` may do `action` to `targetId`, a member. */

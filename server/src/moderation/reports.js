@@ -1,0 +1,78 @@
+import { invalid, notFound } from "../infra/errors.js";
+import { newId } from "../infra/ids.js";
+import { pageAcross } from "../infra/paging.js";
+import * as queries from "./queries.js";
+
+export function createReports({
+  db,
+  clock,
+  access,
+  accounts,
+  groups,
+  messages,
+}) {
+  /** By kind: what the reporter could see of the target. It is kept, so that an edit hides nothing. */
+  const witness = {
+    async message(userId, { targetId }) {
+      const { groupId, authorId, text, attachments, deletedAt } =
+        await messages.find(userId, targetId);
+      if (deletedAt) throw notFound();
+      const lines = [text, ...attachments.map(({ type }) => `[${type}]`)];
+      return {
+        groupId,
+        accusedId: authorId,
+        evidence: lines.join("\n").trim(),
+      };
+    },
+
+    async member(userId, { targetId, groupId }) {
+      if (!groupId) throw invalid("Say in which group you met them.");
+      const groupAccess = await access.demand(userId, "group.view", {
+        groupId,
+      });
+      if (!groupAccess.shows(targetId)) throw notFound();
+      const { displayName } = await accounts.profiles.find(targetId);
+      return { groupId, accusedId: targetId, evidence: displayName };
+    },
+
+    async group(userId, { targetId: groupId }) {
+      const { name, description, visibility } = await groups.find(groupId);
+      if (visibility !== "public")
+        await access.demand(userId, "group.view", { groupId });
+      return { groupId, evidence: `${name}\n${description}`.trim() };
+    },
+  };
+
+  return {
+    async file(reporterId, { groupId, ...report }) {
+      const seen = await witness[report.kind](reporterId, {
+        ...report,
+        groupId,
+      });
+      await queries.saveReport(db, {
+        ...report,
+        ...seen,
+        id: newId(),
+        reporterId,
+        createdAt: clock.now(),
+      });
+    },
+
+    queue: ({ status, offset }) =>
+      pageAcross([(limit) => queries.listReports(db, status, limit)], offset),
+
+    /** `outcome` is "dismissed", "handled", or "erased" to also delete a reported message. */
+    async close(reportId, outcome) {
+      const report = await queries.findReport(db, reportId);
+      if (!report) throw notFound();
+      if (outcome === "erased") await messages.erase(report.targetId);
+      await queries.setReportStatus(
+        db,
+        reportId,
+        outcome === "dismissed" ? outcome : "handled",
+      );
+    },
+
+    forgetAbout: (userId) => queries.deleteReportsAbout(db, userId),
+  };
+}
