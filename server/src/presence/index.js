@@ -71,6 +71,9 @@ export async function setUp(parts) {
   return {
     setVoiceCount: updates.setVoiceCount,
 
+    /** Only for people who have a link to this node. */
+    isHidden: (userId) => profiles.appearanceOf(userId).isHidden,
+
     /** The counts on a member's card. */
     countsFor: async (userId, groupId) => ({
       hereCount: await countOthers(userId, groupId),
