@@ -1,0 +1,3 @@
+import { createStore } from "zustand";
+
+export const voiceStore = createStore(() => ({ holdCount: 0 }));
