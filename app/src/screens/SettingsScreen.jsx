@@ -1,6 +1,8 @@
 import ProfileSection from "@/components/features/accounts/ProfileSection";
 import SignOutRow from "@/components/features/accounts/SignOutRow";
 import ThemeSection from "@/components/features/accounts/ThemeSection";
+import HidePresenceRow from "@/components/features/presence/HidePresenceRow";
+import PasswordRow from "@/components/features/signIn/PasswordRow";
 import Page from "@/components/layout/Page";
 import PageScroll from "@/components/layout/PageScroll";
 import Section from "@/components/ui/Section";
@@ -15,7 +17,11 @@ const SettingsScreen = () => {
       <PageScroll>
         <ProfileSection profile={profile} />
         <ThemeSection />
+        <Section title={strings.common.privacy}>
+          <HidePresenceRow />
+        </Section>
         <Section title={strings.accounts.account}>
+          <PasswordRow />
           <SignOutRow />
         </Section>
       </PageScroll>

@@ -1,9 +1,19 @@
 import { StyleSheet, View } from "react-native";
 import Gradient from "@/components/ui/Gradient";
 import { useTheme } from "@/context/theme";
-import { placeColors, withOpacity } from "@/theme/placeColors";
+import { blend, placeColors, withOpacity } from "@/theme/placeColors";
 
-const WASH_HEIGHT = 360;
+const WASH_HEIGHT = 420;
+
+/** How far along the group's gradient, and how strong, from the top down. Eased, so that no edge shows. */
+const FADE = [
+  [0.15, 1],
+  [0.45, 0.85],
+  [0.75, 0.58],
+  [1, 0.3],
+  [1, 0.1],
+  [1, 0],
+];
 
 /** The ground of every screen. Given a `place`, the group's light falls on the top of it. */
 const Backdrop = ({ place, children }) => {
@@ -16,11 +26,9 @@ const Backdrop = ({ place, children }) => {
       {wash && (
         <Gradient
           direction="down"
-          colors={[
-            wash[0],
-            withOpacity(wash[1], 0.55),
-            withOpacity(wash[1], 0),
-          ]}
+          colors={FADE.map(([along, opacity]) =>
+            withOpacity(blend(...wash, along), opacity),
+          )}
           style={styles.wash}
         />
       )}
