@@ -21,8 +21,7 @@ class Connection {
   async executeQuery({ sql, parameters, query }) {
     if (this.#endTurn) return this.writer.ask("inTransaction", sql, parameters);
     if (query.kind === "SelectQueryNode") return this.read(sql, parameters);
-    const endTurn = await this.writer.takeTurn();
-    return this.writer.ask("alone", sql, parameters).finally(endTurn);
+    return this.writer.askAlone("alone", sql, parameters);
   }
 
   async begin() {
@@ -58,6 +57,11 @@ function createDriver(path) {
     beginTransaction: (connection) => connection.begin(),
     commitTransaction: (connection) => connection.commit(),
     rollbackTransaction: (connection) => connection.rollback(),
+    commitTogether: (queries) =>
+      writer.askAlone(
+        "together",
+        queries.map(({ sql, parameters }) => [sql, parameters]),
+      ),
     async destroy() {
       reader.close();
       await writer.close();
@@ -74,12 +78,17 @@ class TransactionalAdapter extends SqliteAdapter {
 
 const pathOf = ({ dataDir }) => join(dataDir, "chat.sqlite");
 
-export const createDialect = (config) => ({
-  createDriver: () => createDriver(pathOf(config)),
-  createAdapter: () => new TransactionalAdapter(),
-  createQueryCompiler: () => new SqliteQueryCompiler(),
-  createIntrospector: (db) => new SqliteIntrospector(db),
-});
+export function createDialect(config) {
+  const driver = createDriver(pathOf(config));
+  const { commitTogether } = driver;
+  return {
+    createDriver: () => driver,
+    createAdapter: () =>
+      Object.assign(new TransactionalAdapter(), { commitTogether }),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}
 
 /** Every table as it stood at this moment, read a row at a time while writing goes on. */
 export function openSnapshot(config) {

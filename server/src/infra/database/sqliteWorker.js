@@ -14,6 +14,9 @@ const run = createStatementRunner(database);
 
 const COMMANDS = {
   alone: run,
+  together: database.transaction((queries) =>
+    queries.map(([sql, parameters]) => run(sql, parameters).rows),
+  ).immediate,
   // Beginning with the first statement saves every transaction a trip between threads.
   inTransaction(sql, parameters) {
     if (!database.inTransaction) run("begin immediate", []);
@@ -23,9 +26,9 @@ const COMMANDS = {
   close: () => void database.close(),
 };
 
-function answer([command, sql, parameters]) {
+function answer([command, ...rest]) {
   try {
-    return { result: COMMANDS[command](sql, parameters) };
+    return { result: COMMANDS[command](...rest) };
   } catch ({ message, code }) {
     return { error: { message, code } };
   }

@@ -38,11 +38,17 @@ export async function startWriter(path) {
       lastTurn = lastTurn.then(() => new Promise(begin));
     });
 
+  /** One request in a turn of its own. */
+  async function askAlone(...request) {
+    const endTurn = await takeTurn();
+    return ask(...request).finally(endTurn);
+  }
+
   async function close() {
     await takeTurn();
     await ask("close");
     await worker.terminate();
   }
 
-  return { ask, takeTurn, close };
+  return { ask, askAlone, takeTurn, close };
 }
