@@ -1,4 +1,5 @@
-/** Notification levels, which the server applies and the settings screens show. */
+/** Notification levels and chat bubbles, as the app and the server both know them. */
+import { DAY } from "./limits.js";
 
 export const LEVELS = ["all", "mentions", "none"];
 
@@ -12,3 +13,9 @@ export const levelOf = (levels, { groupId, channelId, memberCount }) =>
   levels[channelId] ??
   levels[groupId] ??
   (memberCount > LARGE_GROUP_SIZE ? "mentions" : "all");
+
+/** A bubble may be opened long after its notification came. */
+export const BUBBLE_TICKET_LIFE = DAY;
+
+export const bubbleApiPath = (channelId) => `/bubbles/${channelId}`;
+export const bubblePagePath = (channelId) => `/b/${channelId}`;

@@ -83,12 +83,12 @@ export const device = z.object({
 
 export const push = z
   .object({
-    kind: z.enum(["message", "nudge"]),
     groupId: id,
-    channelId: id.nullable(),
+    channelId: id.nullable().describe("Null for a nudge to talk"),
     messageId: id.nullable(),
     position: z.int().nullable(),
     senderName: z.string(),
+    text: z.string().describe("The body without the sender's name"),
     title: z.string(),
     body: z.string(),
     createdAt: time,
@@ -102,3 +102,26 @@ export const pushesQuery = z.object({
 export const missedPushes = z.object({ items: z.array(push), until: time });
 
 export const screenshot = z.object({ clientId: id });
+
+export const bubbleTicket = z.object({ ticket: z.string().max(100) });
+
+export const bubbleChat = z.object({
+  group: z.object({
+    name: z.string(),
+    emoji: z.string(),
+    colorA: z.string(),
+    colorB: z.string(),
+  }),
+  channelName: z.string(),
+  canSend: z.boolean(),
+  items: z.array(
+    z.object({
+      id,
+      kind: z.string(),
+      isMine: z.boolean(),
+      authorName: z.string(),
+      text: z.string(),
+      createdAt: time,
+    }),
+  ),
+});

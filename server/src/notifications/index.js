@@ -1,32 +1,44 @@
-/** The Notifications list, and the decision of what is pushed to whom. */
+/** The Notifications list, the decision of what is pushed to whom, and chat bubbles. */
+import { addBubbleRoutes } from "./bubbleRoutes.js";
+import { createBubbles } from "./bubbles.js";
+import { createDevices } from "./devices.js";
 import { createItems } from "./items.js";
-import { createPreviews } from "./previews.js";
+import { createLivePushes } from "./livePushes.js";
+import { createMissedPushes } from "./missedPushes.js";
 import { addRoutes } from "./routes.js";
 import { createSettings } from "./settings.js";
 
-export function setUp(parts) {
-  const { log, groups, messages } = parts;
-  const previews = createPreviews(parts);
-  const items = createItems({ ...parts, previews });
+export async function setUp(parts) {
+  const { log, groups, voice, messages } = parts;
+  const items = createItems(parts);
   const settings = createSettings(parts);
-  const record = (...args) =>
-    items
-      .record(...args)
-      .catch((error) => log.error({ err: error }, "could not record"));
+  const devices = await createDevices(parts);
+  const livePushes = await createLivePushes({ ...parts, settings, devices });
+  const missedPushes = createMissedPushes({ ...parts, settings });
 
-  messages.events.on("sent", ({ id, groupId, channelId, mentions }) => {
-    if (mentions?.length > 0)
-      record(mentions, { kind: "mention", groupId, channelId, messageId: id });
-  });
-  groups.events?.on("role.changed", ({ groupId, userId, role, actorId }) => {
-    if (actorId !== userId)
-      record([userId], { kind: "role", groupId, detail: { role } });
-  });
+  const recordings = new Set();
+  function inBackground(recording) {
+    recordings.add(recording);
+    recording
+      .catch((error) => log.error({ err: error }, "could not record an item"))
+      .finally(() => recordings.delete(recording));
+  }
 
-  addRoutes({ ...parts, items, settings });
+  messages.events.on("sent", (message) => {
+    if (message.mentions.length > 0) inBackground(items.recordMention(message));
+  });
+  groups.events.on("role.changed", ({ groupId, userId, role, actorId }) => {
+    const item = { kind: "role", groupId, detail: { role } };
+    if (actorId !== userId) inBackground(items.record([userId], item));
+  });
+  voice.events?.on("nudge", livePushes.nudge);
+
+  addRoutes({ ...parts, items, settings, devices, missedPushes });
+  addBubbleRoutes({ ...parts, bubbles: createBubbles(parts) });
   return {
     record: items.record,
     forget: (userId) =>
       Promise.all([items.forget(userId), settings.forget(userId)]),
+    close: () => Promise.allSettled([...recordings, livePushes.settled()]),
   };
 }

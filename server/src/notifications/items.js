@@ -5,13 +5,15 @@ import { distinct } from "../infra/collections.js";
 import { toJson } from "../infra/database/index.js";
 import { newId } from "../infra/ids.js";
 import * as queries from "./itemQueries.js";
+import { withPreviews } from "./previews.js";
 
-export function createItems({ db, clock, access, previews }) {
+export function createItems({ db, clock, access, accounts, messages }) {
   /** A mention is shown from its message as that is now, so it follows edits, deletion and reading. */
   async function present(rows) {
-    const shown = await previews.byIds(
+    const found = await messages.listByIds(
       distinct(rows.map(({ messageId }) => messageId).filter(Boolean)),
     );
+    const shown = new Map(withPreviews(found).map((one) => [one.id, one]));
     return rows.flatMap(({ readPosition, ...row }) => {
       const item = {
         ...row,
@@ -23,7 +25,7 @@ export function createItems({ db, clock, access, previews }) {
       const { author, preview, position } = shown.get(row.messageId);
       return {
         ...item,
-        detail: { author, preview, position },
+        detail: { author, preview },
         read: row.read || position <= readPosition,
       };
     });
@@ -48,6 +50,17 @@ export function createItems({ db, clock, access, previews }) {
 
   return {
     record,
+
+    async recordMention({ id, groupId, channelId, authorId, mentions }) {
+      const spared = [
+        authorId,
+        ...(await accounts.blocks.blockersOf(authorId)),
+      ];
+      await record(
+        mentions.filter((userId) => !spared.includes(userId)),
+        { kind: "mention", groupId, channelId, messageId: id },
+      );
+    },
 
     async page(userId, before) {
       const limit = NOTIFICATIONS_PAGE_SIZE;

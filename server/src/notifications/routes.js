@@ -1,8 +1,16 @@
 import { z } from "zod";
+import { MINUTE } from "#protocol/limits";
 import { id } from "#protocol/schemas/fields";
 import * as schemas from "#protocol/schemas/notifications";
 
-export function addRoutes({ http, items, settings }) {
+export function addRoutes({
+  http,
+  items,
+  settings,
+  devices,
+  messages,
+  missedPushes,
+}) {
   http.route({
     method: "GET",
     url: "/notifications",
@@ -46,5 +54,35 @@ export function addRoutes({ http, items, settings }) {
     answer: schemas.settings,
     handle: ({ userId, params, body }) =>
       settings.setLevel(userId, params.groupId, body),
+  });
+
+  http.route({
+    method: "POST",
+    url: "/devices",
+    summary: "Have this sign-in's sockets receive `push` events",
+    body: schemas.device,
+    handle: ({ session, body }) => devices.register(session, body),
+  });
+
+  http.route({
+    method: "GET",
+    url: "/pushes",
+    summary: "The pushes of the last day that are still unread, oldest first",
+    query: schemas.pushesQuery,
+    answer: schemas.missedPushes,
+    handle: ({ userId, query }) => missedPushes(userId, query.after),
+  });
+
+  http.route({
+    method: "POST",
+    url: "/channels/:channelId/screenshots",
+    summary: "Tell a channel that I took a screenshot of it",
+    limit: { max: 60, per: MINUTE },
+    params: z.object({ channelId: id }),
+    body: schemas.screenshot,
+    async handle({ userId, params, body }) {
+      const fields = { ...params, ...body, text: "took a screenshot" };
+      await messages.send(userId, fields, "system");
+    },
   });
 }

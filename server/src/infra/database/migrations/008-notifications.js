@@ -46,7 +46,6 @@ export async function up({ schema }) {
     )
     .addColumn("pushToken", "text", required)
     .addColumn("platform", "text", required)
-    .addColumn("registeredAt", "bigint", required)
     .execute();
 
   await schema
