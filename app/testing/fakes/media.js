@@ -1,5 +1,9 @@
 /** The phone's files, gallery, camera, image tools and video player. */
 
+// React Native's own, which takes `{ uri }` parts where Node's would turn them into text.
+globalThis.FormData =
+  require("react-native/Libraries/Network/FormData").default;
+
 // `disk` maps each file's URI to its bytes. Folders exist while they hold a file.
 jest.mock("expo-file-system", () => {
   const disk = new Map();

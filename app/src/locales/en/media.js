@@ -71,7 +71,8 @@ export default {
     share: "Share",
     showInChat: "Show in chat",
     couldNotFetch: "The file could not be fetched. Check your connection.",
-    couldNotLoad: "This did not load.",
+    couldNotLoad:
+      "This did not load. Check your connection, and open it again.",
     play: "Play",
     pause: "Pause",
     mute: "Mute",

@@ -1,8 +1,14 @@
 /** A channel's pictures, newest first, and a group's recent GIFs. */
+import { isBlocked } from "../accounts/blocks";
 import { api } from "../api";
 import { queryClient } from "../queryClient";
 
 const ROOT = "gallery";
+
+const withoutBlocked = ({ pages }) =>
+  pages
+    .flatMap(({ items }) => items)
+    .filter((item) => !isBlocked(item.authorId));
 
 export const galleryQuery = (channelId) => ({
   queryKey: [ROOT, channelId],
@@ -11,10 +17,12 @@ export const galleryQuery = (channelId) => ({
   initialPageParam: undefined,
   getNextPageParam: ({ items, hasOlder }) =>
     hasOlder ? items.at(-1).id : undefined,
+  select: withoutBlocked,
 });
 
-export const refreshGallery = (channelId) =>
-  queryClient.invalidateQueries({ queryKey: [ROOT, channelId] });
+/** One channel's, or with none given, every one. Only those on screen are fetched at once. */
+export const refreshGallery = (...channelId) =>
+  queryClient.invalidateQueries({ queryKey: [ROOT, ...channelId] });
 
 export const recentGifsQuery = (groupId) => ({
   queryKey: ["recentGifs", groupId],

@@ -1,6 +1,7 @@
 /** The system's gallery and camera. Each resolves to `[{ uri, mime }]`, which is empty if the person backs out. */
 import * as ImagePicker from "expo-image-picker";
 import { strings } from "@/locales";
+import { stayHereDuring } from "../presence/activity";
 import { inspectFile } from "./inspect";
 import { uploadFile } from "./upload";
 
@@ -12,7 +13,9 @@ const UNTOUCHED = {
 };
 
 async function launch(picker, options) {
-  const { assets } = await picker({ ...UNTOUCHED, ...options }).catch(() => {
+  const { assets } = await stayHereDuring(() =>
+    picker({ ...UNTOUCHED, ...options }),
+  ).catch(() => {
     throw new Error(strings.media.refused.unreadable);
   });
   return (assets ?? []).map(({ uri, mimeType }) => ({ uri, mime: mimeType }));

@@ -24,8 +24,6 @@ async function post(part, { signal, onProgress }) {
 
   try {
     return await api.post("/media", form, {
-      // Without it, axios labels the body as URL-encoded on phones.
-      headers: { "Content-Type": "multipart/form-data" },
       timeout: 0,
       signal: request.signal,
       onUploadProgress({ progress = 0 }) {

@@ -1,0 +1,20 @@
+/** Takes an attachment out of the app. */
+import { api } from "../api";
+import { fileNameOf } from "./fileName";
+
+export const canShare = "canShare" in navigator;
+
+export async function shareAttachment(item) {
+  const blob = await api.get(item.url, { responseType: "blob", timeout: 0 });
+  const files = [new File([blob], fileNameOf(item), { type: item.mime })];
+  await navigator.share({ files }).catch((error) => {
+    if (error.name !== "AbortError") throw error;
+  });
+}
+
+/** Resolves to whether the person should be told that it is done; the browser shows its own downloads. */
+export async function saveAttachment(item) {
+  const link = document.createElement("a");
+  Object.assign(link, { href: item.url, download: fileNameOf(item) }).click();
+  return false;
+}
