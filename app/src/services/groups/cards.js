@@ -8,9 +8,17 @@ const queryKey = ["cards"];
 
 keepOffline("cards", { isEssential: true });
 
+/** My own changes that the server has yet to confirm, which a fetch must not take back. */
+const unconfirmed = new Set();
+
 export const cardsQuery = {
   queryKey,
-  queryFn: async () => (await api.get("/groups")).items,
+  async queryFn() {
+    const atStart = [...unconfirmed];
+    const { items } = await api.get("/groups");
+    const changes = new Set([...atStart, ...unconfirmed]);
+    return [...changes].reduce((cards, change) => change(cards), items);
+  },
 };
 
 export const getCards = () => queryClient.getQueryData(queryKey) ?? [];
@@ -47,6 +55,13 @@ export function refreshCards() {
 export function updateCards(change) {
   queryClient.setQueryData(queryKey, (cards) => cards && change(cards));
   if (refreshing || queryClient.isFetching({ queryKey })) refreshCards();
+}
+
+/** Shows `change` at once, and keeps it showing until `saving` has settled. It must be safe to repeat. */
+export function updateCardsAhead(change, saving) {
+  unconfirmed.add(change);
+  updateCards(change);
+  return saving.finally(() => unconfirmed.delete(change));
 }
 
 export const updateCard = (groupId, change) =>

@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { presenceStore } from "@/store/presence";
+import { refreshCards } from "../groups/cards";
 import { socket } from "../socket/socket";
 import "./whereabouts";
 
@@ -23,3 +24,5 @@ socket.on("group.removed", ({ groupId }) =>
 
 // An old count is a false one. The next link starts by saying who is there.
 socket.on("down", () => presenceStore.setState({}, true));
+
+socket.on("cards.arranged", refreshCards);
