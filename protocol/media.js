@@ -21,3 +21,17 @@ export const WAVEFORM_PEAK = 100;
 
 /** An upload that no message has taken by then is removed. */
 export const UNATTACHED_LIFE = DAY;
+
+/** The loudness of each stretch of `amplitudes`, scaled so that the loudest is the peak. */
+export function toWaveform(amplitudes) {
+  const stretch = amplitudes.length / WAVEFORM_LENGTH;
+  const levels = Array.from({ length: WAVEFORM_LENGTH }, (_, index) => {
+    const start = Math.floor(index * stretch);
+    const end = Math.max(start + 1, Math.floor((index + 1) * stretch));
+    let power = 0;
+    for (let at = start; at < end; at++) power += (amplitudes[at] ?? 0) ** 2;
+    return Math.sqrt(power / (end - start));
+  });
+  const loudest = Math.max(...levels) || 1;
+  return levels.map((level) => Math.round((WAVEFORM_PEAK * level) / loudest));
+}

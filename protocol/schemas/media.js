@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_PAGE_SIZE } from "../limits.js";
+import { person } from "./accounts.js";
 import { id, time } from "./fields.js";
 
 export const media = z
@@ -25,7 +26,9 @@ export const galleryQuery = z.object({
 });
 
 export const galleryPage = z.object({
-  items: z.array(media.extend({ messageId: id, authorId: id, sentAt: time })),
+  items: z.array(
+    media.extend({ messageId: id, authorId: id, author: person, sentAt: time }),
+  ),
   hasOlder: z.boolean(),
 });
 

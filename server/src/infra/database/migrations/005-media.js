@@ -1,0 +1,44 @@
+import { defaultsTo, primary, required } from "../columns.js";
+
+/** The row outlives its place, so that the sweep can find the files to remove. */
+const placedIn = (table) => (column) =>
+  column.references(`${table}.id`).onDelete("set null");
+
+const INDEXES = {
+  mediaByOwner: ["ownerId", "sizeBytes"],
+  mediaByMessage: ["messageId"],
+  mediaByChannel: ["channelId", "role", "attachedAt"],
+  mediaByGroup: ["groupId", "role"],
+  mediaByRole: ["role", "createdAt"],
+  mediaByState: ["state", "claimedUntil"],
+};
+
+export async function up({ schema }) {
+  await schema
+    .createTable("media")
+    .addColumn("id", "text", primary)
+    .addColumn("ownerId", "text", required)
+    .addColumn("createdAt", "bigint", required)
+    // One of upload, attachment, avatar, emoji and discarded.
+    .addColumn("role", "text", required)
+    .addColumn("messageId", "text")
+    .addColumn("channelId", "text", placedIn("channels"))
+    .addColumn("groupId", "text", placedIn("groups"))
+    .addColumn("attachedAt", "bigint")
+    .addColumn("albumIndex", "integer")
+    .addColumn("type", "text", required)
+    .addColumn("state", "text", required)
+    .addColumn("mime", "text", required)
+    .addColumn("sizeBytes", "integer", required)
+    .addColumn("durationMs", "integer")
+    .addColumn("width", "integer")
+    .addColumn("height", "integer")
+    .addColumn("placeholder", "text")
+    .addColumn("waveform", "json")
+    .addColumn("claimedUntil", "bigint", defaultsTo(0))
+    .addColumn("attempts", "integer", defaultsTo(0))
+    .execute();
+
+  for (const [name, columns] of Object.entries(INDEXES))
+    await schema.createIndex(name).on("media").columns(columns).execute();
+}

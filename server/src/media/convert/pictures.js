@@ -1,0 +1,142 @@
+/** What a picture worker can do. sharp writes sRGB, and no metadata, unless it is asked to. */
+import { writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import sharp from "sharp";
+import { rgbaToThumbHash } from "thumbhash";
+import { MAX_BYTES, MAX_IMAGE_EDGE, MAX_IMAGE_PIXELS } from "#protocol/media";
+import { tooLarge, tooManyPixels } from "../refusals.js";
+import { heicToPng } from "./heic.js";
+
+// No file is read twice under the same name, so a cache would only hold memory.
+sharp.cache(false);
+
+const THUMBNAIL_EDGE = 720;
+const PLACEHOLDER_EDGE = 32;
+
+/** An animation with more pixels than this over all its frames waits in the queue. */
+const QUICK_ANIMATION_PIXELS = 8_000_000;
+
+const ANIMATION_ENCODINGS = {
+  gif: { effort: 1, keepDuplicateFrames: true },
+  webp: { effort: 1, quality: 80 },
+};
+
+/** Cameras write small faults that every viewer forgives, so only warnings are let through. */
+const read = (source, options) =>
+  sharp(source, {
+    limitInputPixels: false,
+    failOn: "error",
+    autoOrient: true,
+    ...options,
+  });
+
+const within = (edge) => ({
+  width: edge,
+  height: edge,
+  fit: "inside",
+  withoutEnlargement: true,
+});
+
+/** The thumbnail and the placeholder of a picture, or of an animation's first frame. */
+export async function preview({ source, scratch }) {
+  const { data, info } = await read(source)
+    .resize(within(THUMBNAIL_EDGE))
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  const small = () => sharp(data, { raw: { width, height, channels } });
+
+  const thumbnail = join(scratch, "thumbnail");
+  const [tiny] = await Promise.all([
+    small()
+      .resize(within(PLACEHOLDER_EDGE))
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true }),
+    small().webp({ quality: 75, effort: 0 }).toFile(thumbnail),
+  ]);
+  const hash = rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data);
+  return { thumbnail, placeholder: Buffer.from(hash).toString("base64") };
+}
+
+export async function animate({ source, target }) {
+  const frames = read(source, { animated: true });
+  const { format } = await frames.metadata();
+  await frames
+    .resize(within(MAX_IMAGE_EDGE))
+    .toFormat(format, ANIMATION_ENCODINGS[format])
+    .toFile(target);
+}
+
+async function prepareAnimation({ source, scratch }, metadata) {
+  const { format, width, height, pages, delay } = metadata;
+  const file = join(scratch, "file");
+  const isQuick = width * height * pages <= QUICK_ANIMATION_PIXELS;
+  if (isQuick) await animate({ source, target: file });
+  else
+    await read(source, { page: pages - 1 })
+      .resize(1, 1)
+      .toBuffer();
+
+  const { thumbnail, placeholder } = await preview({ source, scratch });
+  const scale = Math.min(1, MAX_IMAGE_EDGE / Math.max(width, height));
+  return {
+    type: "gif",
+    mime: `image/${format}`,
+    durationMs: delay.reduce((sum, ms) => sum + ms, 0),
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+    placeholder,
+    paths: { thumbnail, ...(isQuick ? { file } : { original: source }) },
+  };
+}
+
+async function prepareStill({ source, scratch }, metadata) {
+  const isHeic = metadata.compression === "hevc";
+  const picture = read(isHeic ? await heicToPng(source, metadata) : source);
+  picture.resize(within(MAX_IMAGE_EDGE));
+
+  // A JPEG has no transparency, and blurs the text of screenshots and drawings.
+  if (metadata.hasAlpha || ["png", "gif"].includes(metadata.format))
+    picture.webp({ quality: 90, effort: 2, smartSubsample: true });
+  else picture.jpeg({ quality: 82 });
+
+  const { data, info } = await picture.toBuffer({ resolveWithObject: true });
+  const file = join(scratch, "file");
+  const [{ thumbnail, placeholder }] = await Promise.all([
+    preview({ source: data, scratch }),
+    writeFile(file, data),
+  ]);
+  return {
+    type: "image",
+    mime: `image/${info.format}`,
+    width: info.width,
+    height: info.height,
+    placeholder,
+    paths: { file, thumbnail },
+  };
+}
+
+export async function prepare(upload) {
+  const metadata = await read(upload.source).metadata();
+  const { format, pages, width, height } = metadata;
+  const type = pages > 1 && format in ANIMATION_ENCODINGS ? "gif" : "image";
+  if (upload.size > MAX_BYTES[type]) throw tooLarge(type);
+  if (width * height > MAX_IMAGE_PIXELS) throw tooManyPixels();
+  return (type === "gif" ? prepareAnimation : prepareStill)(upload, metadata);
+}
+
+export async function icon({ source, scratch, edge, fit, animated }) {
+  const file = join(scratch, "file");
+  const { width, height, pageHeight, pages } = await read(source, { animated })
+    .resize({ width: edge, height: edge, fit })
+    .webp({ quality: 85, effort: 2 })
+    .toFile(file);
+  return {
+    type: pages > 1 ? "gif" : "image",
+    mime: "image/webp",
+    width,
+    height: pageHeight ?? height,
+    paths: { file },
+  };
+}
