@@ -4,9 +4,11 @@ import { startRedis } from "./redis.js";
 import { newSettings, startServer } from "./server.js";
 
 /** Each node is a `startServer()` that can also `die()`. People reach any with `person.connect(node.url)`. */
-export async function startNodes(count, overrides) {
+export async function startNodes(
+  count,
+  { clock = createTestClock(), ...overrides } = {},
+) {
   const redis = await startRedis();
-  const clock = createTestClock();
   const settings = await newSettings({ REDIS_URL: redis.url, ...overrides });
   const nodes = [];
 

@@ -6,7 +6,9 @@ import { EventEmitter } from "node:events";
 import { isDeepStrictEqual } from "node:util";
 import { Roster } from "./Roster.js";
 
-const TOPIC = "presence";
+const CHANGES = "presence:changes";
+const ROLL_CALLS = "presence:rollCalls";
+const ANSWERS = "presence:answers";
 
 /** What others can see of a stay. A renewal changes none of it. */
 const lookOf = ({ groupId, channelId, person, isHidden }) => [
@@ -31,11 +33,23 @@ export async function createReplication({ bus, clock }) {
     for (const groupId of new Set(groupIds)) events.emit("change", groupId);
   }
 
-  await bus.subscribe(TOPIC, (message) => {
-    if (message.isRollCall) return void events.emit("rollCall");
-    apply(message);
-    for (const id of message.endedIds ?? []) events.emit("ended", id);
+  /** What a node no longer lists ended while the bus was down. A cut stay has left its node, and runs its course. */
+  function takeAnswer({ nodeId, stays }) {
+    const listedIds = new Set(stays.map(({ id }) => id));
+    const endedIds = roster
+      .all()
+      .filter((stay) => stay.nodeId === nodeId && stay.state !== "cut")
+      .map(({ id }) => id)
+      .filter((id) => !listedIds.has(id));
+    apply({ stays, endedIds });
+  }
+
+  await bus.subscribe(CHANGES, (change) => {
+    apply(change);
+    for (const id of change.endedIds) events.emit("ended", id);
   });
+  await bus.subscribe(ROLL_CALLS, () => events.emit("rollCall"));
+  await bus.subscribe(ANSWERS, takeAnswer);
 
   return {
     events,
@@ -45,11 +59,13 @@ export async function createReplication({ bus, clock }) {
     /** Adds or replaces `stays` and ends `endedIds`, as one step. */
     publish({ stays = [], endedIds = [] }) {
       if (stays.length + endedIds.length > 0)
-        bus.publish(TOPIC, { stays, endedIds });
+        bus.publish(CHANGES, { stays, endedIds });
     },
 
     /** Asks every node for its stays. */
-    callRoll: () => bus.publish(TOPIC, { isRollCall: true }),
+    callRoll: () => bus.publish(ROLL_CALLS),
+    answerRollCall: (stays) =>
+      bus.publish(ANSWERS, { nodeId: bus.nodeId, stays }),
 
     /** Every node does this for itself. */
     dropLapsed() {

@@ -3,7 +3,7 @@ import { PING_INTERVAL } from "#protocol/limits";
 import { PRESENCE_LAPSE } from "#protocol/presence";
 import { newId } from "../infra/ids.js";
 
-export function createVisits({ clock, access, replication, profiles }) {
+export function createVisits({ bus, clock, access, replication, profiles }) {
   const { roster, publish } = replication;
   /** By connection: `{ id, runId, groupId, channelId, accessVersion, state, lapsesAt }`. */
   const visits = new Map();
@@ -17,6 +17,7 @@ export function createVisits({ clock, access, replication, profiles }) {
     return {
       ...visit,
       ...profiles.appearanceOf(userId),
+      nodeId: bus.nodeId,
       sessionId,
       since: Math.min(clock.now(), ...earlier.map(({ since }) => since)),
       until: lapsesAt ?? heardAt + PRESENCE_LAPSE,
@@ -64,15 +65,14 @@ export function createVisits({ clock, access, replication, profiles }) {
       publish({ stays: [stayOf(connection, visit)] });
   }
 
-  function announce(isWanted) {
-    const stays = [];
-    for (const [connection, visit] of visits) {
-      if (!isWanted(connection, visit)) continue;
-      const stay = stayOf(connection, visit);
-      if (stay.until > clock.now()) stays.push(stay);
-    }
-    publish({ stays });
-  }
+  const liveStays = (isWanted = () => true) =>
+    [...visits]
+      .filter(([connection, visit]) => isWanted(connection, visit))
+      .map(([connection, visit]) => stayOf(connection, visit))
+      .filter(({ until }) => until > clock.now());
+
+  const needsRenewal = ({ heardAt }, { id, state }) =>
+    state === "looking" && roster.get(id)?.until !== heardAt + PRESENCE_LAPSE;
 
   /** A stay from a newer version than this node knows may belong to someone who has only just joined. */
   function endStaysOfOutsiders({ groupId, access: groupAccess }) {
@@ -86,7 +86,9 @@ export function createVisits({ clock, access, replication, profiles }) {
 
   access.audience.events.on("access", endStaysOfOutsiders);
   replication.events.on("ended", (id) => forget(connectionsByStayId.get(id)));
-  replication.events.on("rollCall", () => announce(() => true));
+  replication.events.on("rollCall", () =>
+    replication.answerRollCall(liveStays()),
+  );
 
   return {
     groupIdOf: (connection) => visits.get(connection)?.groupId,
@@ -119,11 +121,6 @@ export function createVisits({ clock, access, replication, profiles }) {
     },
 
     /** Extends the stays of links that have shown life since they were last announced. */
-    renew: () =>
-      announce(
-        ({ heardAt }, { id, state }) =>
-          state === "looking" &&
-          roster.get(id)?.until !== heardAt + PRESENCE_LAPSE,
-      ),
+    renew: () => publish({ stays: liveStays(needsRenewal) }),
   };
 }
