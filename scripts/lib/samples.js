@@ -67,6 +67,14 @@ const GROUPS = [
   },
 ];
 
+/** Who stays connected, in which of the groups above, and whether in its first channel. */
+const WHEREABOUTS = [
+  ["Fox", 0, true],
+  ["Heron", 0, true],
+  ["Wren", 0, false],
+  ["Otter", 1, false],
+];
+
 export async function addSamples(server) {
   const visitor = await signUp(server, "Visitor", {
     username: "visitor",
@@ -88,6 +96,12 @@ export async function addSamples(server) {
     for (const [name, text] of talk)
       await people[name].post(group.channelId, text);
     groups.push(group);
+  }
+
+  for (const [name, groupIndex, isInChannel] of WHEREABOUTS) {
+    const { id: groupId, channelId } = groups[groupIndex];
+    const link = await people[name].connect();
+    link.emit("presence.set", { groupId, ...(isInChannel && { channelId }) });
   }
   return { visitor, people, groups };
 }

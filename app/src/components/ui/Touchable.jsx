@@ -2,11 +2,12 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useStyles } from "@/context/theme";
 import { fade } from "@/theme/fade";
 
-/** Everything that can be pressed. It darkens under a pointer and under a finger. */
+/** Everything that can be pressed. It darkens under a pointer and under a finger, unless a gesture is carrying it. */
 const Touchable = ({
   role = "button",
   label,
   disabled,
+  isCarried,
   style,
   children,
   ...props
@@ -28,7 +29,7 @@ const Touchable = ({
             style={[
               styles.shade,
               hovered && styles.hovered,
-              pressed && styles.pressed,
+              pressed && !isCarried && styles.pressed,
             ]}
           />
         </>
