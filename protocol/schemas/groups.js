@@ -1,7 +1,12 @@
 import { z } from "zod";
 import { MAX_LENGTH } from "../limits.js";
 import { ROLES } from "../permissions.js";
-import { MAX_LIST_OFFSET, PLACE_LENGTH } from "../places.js";
+import {
+  MAX_LIST_OFFSET,
+  PLACE_LENGTH,
+  problemWithEnd,
+  problemWithExtension,
+} from "../places.js";
 import { fitsLength } from "../text.js";
 import { person } from "./accounts.js";
 import { id, listOf, name, prose, time } from "./fields.js";
@@ -45,6 +50,21 @@ export const newGroup = groupStyle.extend({
   isCampfire: z.boolean().default(false),
   endsAt: time.nullish(),
 });
+
+/** The form that starts from `initial`, which has an `id` when it edits a group. It checks the end as the server will. */
+export const groupForm = (initial, now) =>
+  newGroup.superRefine(({ isCampfire, endsAt }, context) => {
+    if (!isCampfire) return;
+    const end = Date.parse(endsAt);
+    const message = initial.id
+      ? problemWithExtension(end, {
+          endsAt: Date.parse(initial.endsAt),
+          createdAt: Date.parse(initial.createdAt),
+        })
+      : problemWithEnd(end, now());
+    if (message)
+      context.addIssue({ code: "custom", path: ["endsAt"], message });
+  });
 
 export const groupChanges = groupStyle
   .extend({ endsAt: time.describe("A later end for a campfire; owner only") })

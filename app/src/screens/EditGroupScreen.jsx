@@ -1,7 +1,5 @@
-import { can } from "#protocol/permissions";
 import GroupForm from "@/components/features/groups/GroupForm";
 import WithCard from "@/components/features/groups/WithCard";
-import MissingPage from "@/components/layout/MissingPage";
 import { useSaveGroup } from "@/hooks/groups/useSaveGroup";
 import { strings } from "@/locales";
 
@@ -9,19 +7,15 @@ const EditGroupScreen = ({ route: { params } }) => {
   const save = useSaveGroup(params.groupId);
 
   return (
-    <WithCard groupId={params.groupId}>
-      {(card) =>
-        can("group.edit", card) ? (
-          <GroupForm
-            title={strings.groups.edit}
-            action={strings.common.save}
-            initial={card}
-            save={save}
-          />
-        ) : (
-          <MissingPage />
-        )
-      }
+    <WithCard groupId={params.groupId} needs="group.edit">
+      {(card) => (
+        <GroupForm
+          title={strings.groups.edit}
+          action={strings.common.save}
+          initial={card}
+          save={save}
+        />
+      )}
     </WithCard>
   );
 };

@@ -11,6 +11,8 @@ const BLANK = {
   colorB,
   visibility: "private",
   description: "",
+  isCampfire: false,
+  endsAt: null,
 };
 
 const NewGroupScreen = () => (

@@ -14,14 +14,13 @@ export function createReports({
   /** By kind: what the reporter could see of the target. It is kept, so that an edit hides nothing. */
   const witness = {
     async message(userId, { targetId }) {
-      const { groupId, authorId, text, attachments, deletedAt } =
-        await messages.find(userId, targetId);
-      if (deletedAt) throw notFound();
-      const lines = [text, ...attachments.map(({ type }) => `[${type}]`)];
+      const { groupId, authorId, text, attachmentCount } =
+        await messages.findForReport(userId, targetId);
+      const files = attachmentCount > 0 ? `[${attachmentCount} attached]` : "";
       return {
         groupId,
         accusedId: authorId,
-        evidence: lines.join("\n").trim(),
+        evidence: `${text}\n${files}`.trim(),
       };
     },
 
@@ -65,7 +64,8 @@ export function createReports({
     async close(reportId, outcome) {
       const report = await queries.findReport(db, reportId);
       if (!report) throw notFound();
-      if (outcome === "erased") await messages.erase(report.targetId);
+      if (outcome === "erased")
+        await messages.removeAsModerator(report.targetId);
       await queries.setReportStatus(
         db,
         reportId,

@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { HOUR } from "#protocol/limits";
+import { HOUR, INVITE_LIFE } from "#protocol/limits";
 import { useMyId } from "@/hooks/accounts/useSession";
 import { api } from "@/services/api";
-import { useGroupChange } from "./useGroupChange";
+import { serverNow } from "@/store/connection";
+import { useDialogChange, useGroupChange } from "./useGroupChange";
 import { useOpenPlace } from "./useOpenPlace";
 
 const pathOf = (code) => `/invites/${encodeURIComponent(code)}`;
@@ -22,10 +23,23 @@ export function useJoinByInvite(code) {
   );
 }
 
-/** A fresh invite, which is reused for a while so that looking again does not make another. */
-export const useNewInvite = (groupId) =>
+/** The newest invite if it has most of its life left, so that looking again does not make another. */
+export const useFreshInvite = (groupId) =>
   useQuery({
-    queryKey: ["newInvite", groupId],
-    queryFn: () => api.post(`/groups/${groupId}/invites`),
-    staleTime: HOUR,
+    queryKey: ["freshInvite", groupId],
+    async queryFn() {
+      const path = `/groups/${groupId}/invites`;
+      const [newest] = (await api.get(path)).items;
+      const isFresh =
+        newest &&
+        Date.parse(newest.expiresAt) - serverNow() > INVITE_LIFE - HOUR;
+      return isFresh ? newest : api.post(path);
+    },
+    gcTime: 0,
   });
+
+export const useCreateInvite = (groupId, onDone) =>
+  useGroupChange(() => api.post(`/groups/${groupId}/invites`), onDone);
+
+export const useRevokeInvite = (code, onDone) =>
+  useDialogChange(() => api.delete(pathOf(code)), onDone);

@@ -1,4 +1,16 @@
 export default {
+  title: "Support desk",
+  none: "No tickets yet",
+  noneHelp:
+    "Ask a question or tell us what went wrong. A moderator answers here.",
+  create: "New ticket",
+  subject: "Subject",
+  body: "Message",
+  send: "Send",
+  reply: "Your reply",
+  reopen: "Reply to open it again",
+  statuses: { open: "Open", answered: "Answered", closed: "Closed" },
+  authors: { user: "You", support: "Support" },
   report: {
     titles: {
       message: "Report this message",

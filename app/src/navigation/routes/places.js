@@ -1,29 +1,46 @@
 import { onDemand } from "@/components/ui/onDemand";
 
+const screen = (path, importScreen) => ({
+  path,
+  component: onDemand(importScreen),
+});
+
 export default {
-  NewGroup: {
-    path: "new",
-    component: onDemand(() => import("@/screens/NewGroupScreen")),
-  },
-  Group: {
-    path: "g/:groupId",
-    component: onDemand(() => import("@/screens/GroupScreen")),
-  },
-  EditGroup: {
-    path: "g/:groupId/edit",
-    component: onDemand(() => import("@/screens/EditGroupScreen")),
-  },
-  Explore: {
-    path: "discover",
-    component: onDemand(() => import("@/screens/ExploreScreen")),
-  },
+  NewGroup: screen("new", () => import("@/screens/NewGroupScreen")),
+  Explore: screen("discover", () => import("@/screens/ExploreScreen")),
   Invite: {
-    path: "i/:code",
+    ...screen("i/:code", () => import("@/screens/InviteScreen")),
     isPublic: true,
-    component: onDemand(() => import("@/screens/InviteScreen")),
   },
-  Settings: {
-    path: "settings",
-    component: onDemand(() => import("@/screens/SettingsScreen")),
-  },
+
+  Group: screen("g/:groupId", () => import("@/screens/GroupScreen")),
+  GroupInfo: screen(
+    "g/:groupId/info",
+    () => import("@/screens/GroupInfoScreen"),
+  ),
+  EditGroup: screen(
+    "g/:groupId/edit",
+    () => import("@/screens/EditGroupScreen"),
+  ),
+  Members: screen(
+    "g/:groupId/members",
+    () => import("@/screens/MembersScreen"),
+  ),
+  Heir: screen("g/:groupId/heir/:step", () => import("@/screens/HeirScreen")),
+  Bans: screen("g/:groupId/bans", () => import("@/screens/BansScreen")),
+  Channels: screen(
+    "g/:groupId/channels",
+    () => import("@/screens/ChannelsScreen"),
+  ),
+
+  Settings: screen("settings", () => import("@/screens/SettingsScreen")),
+  Blocked: screen("settings/blocked", () => import("@/screens/BlockedScreen")),
+  DeleteAccount: screen(
+    "settings/delete",
+    () => import("@/screens/DeleteAccountScreen"),
+  ),
+
+  Support: screen("support", () => import("@/screens/SupportScreen")),
+  NewTicket: screen("support/new", () => import("@/screens/NewTicketScreen")),
+  Ticket: screen("support/t/:ticketId", () => import("@/screens/TicketScreen")),
 };

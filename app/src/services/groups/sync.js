@@ -3,31 +3,33 @@ import { queryClient } from "../queryClient";
 import { socket } from "../socket/socket";
 import { refreshCards, updateCard, updateCards } from "./cards";
 import "./deadlines";
+import { detailsKey, refreshDetails } from "./details";
 
-/** Refetches what is on screen of the queries whose key starts so. */
-const invalidate = (...queryKey) => queryClient.invalidateQueries({ queryKey });
+const refreshTickets = () =>
+  queryClient.invalidateQueries({ queryKey: ["tickets"] });
 
 socket.on("ready", () => {
   refreshCards();
   refreshBlocks();
-  invalidate("place");
-  invalidate("tickets");
+  refreshDetails();
+  refreshTickets();
 });
 
 socket.on("group.updated", ({ groupId }) => {
   refreshCards();
-  invalidate("place", groupId);
+  refreshDetails(groupId);
 });
 
 socket.on("group.removed", ({ groupId }) => {
   updateCards((cards) => cards.filter(({ id }) => id !== groupId));
-  queryClient.removeQueries({ queryKey: ["place", groupId] });
+  queryClient.removeQueries({ queryKey: detailsKey(groupId) });
 });
 
 socket.on("members.updated", ({ groupId, memberCount }) => {
   updateCard(groupId, () => ({ memberCount }));
-  invalidate("place", groupId, "members");
+  refreshDetails(groupId, "members");
 });
 
+socket.on("person.updated", () => refreshDetails());
 socket.on("blocks.updated", refreshBlocks);
-socket.on("ticket.updated", () => invalidate("tickets"));
+socket.on("ticket.updated", refreshTickets);

@@ -1,10 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { profileChanges } from "#protocol/schemas/accounts";
+import AvatarEditor from "@/components/features/media/AvatarEditor";
 import UnsavedGuard from "@/components/layout/UnsavedGuard";
 import ActionButton from "@/components/ui/ActionButton";
-import Face from "@/components/ui/Face";
 import FormField from "@/components/ui/FormField";
 import Section from "@/components/ui/Section";
 import { useUpdateProfile } from "@/hooks/accounts/useUpdateProfile";
@@ -22,7 +21,7 @@ const ProfileSection = ({ profile }) => {
 
   return (
     <Section isBare>
-      <Face person={profile} size={90} style={styles.face} />
+      <AvatarEditor />
       <FormField
         control={control}
         name="displayName"
@@ -41,7 +40,5 @@ const ProfileSection = ({ profile }) => {
     </Section>
   );
 };
-
-const styles = StyleSheet.create({ face: { alignSelf: "center" } });
 
 export default ProfileSection;

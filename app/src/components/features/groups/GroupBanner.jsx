@@ -3,6 +3,9 @@ import Emoji from "@/components/ui/Emoji";
 import Label from "@/components/ui/Label";
 import { useStyles } from "@/context/theme";
 import { strings } from "@/locales";
+import CampfireLine from "./CampfireLine";
+import ClosedNotice from "./ClosedNotice";
+import VerifiedBadge from "./VerifiedBadge";
 
 /** What greets a person who walks into a group. */
 const GroupBanner = ({ group }) => {
@@ -14,9 +17,19 @@ const GroupBanner = ({ group }) => {
       {Boolean(group.description) && (
         <Label isCentered>{group.description}</Label>
       )}
-      <Label size="small" tone="muted">
-        {strings.groups.members(group.memberCount)}
-      </Label>
+      <View style={styles.facts}>
+        <VerifiedBadge group={group} />
+        <Label size="small" tone="muted">
+          {[
+            group.verified && strings.groups.verified,
+            strings.groups.members(group.memberCount),
+          ]
+            .filter(Boolean)
+            .join(" · ")}
+        </Label>
+      </View>
+      <CampfireLine group={group} isFull />
+      <ClosedNotice card={group} />
     </View>
   );
 };
@@ -27,6 +40,7 @@ const stylesFor = ({ space }) => ({
     gap: space.tiny,
     paddingHorizontal: space.large,
   },
+  facts: { flexDirection: "row", alignItems: "center", gap: space.tiny },
 });
 
 export default GroupBanner;

@@ -1,14 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useController, useForm } from "react-hook-form";
-import { groupStyle } from "#protocol/schemas/groups";
+import { groupForm } from "#protocol/schemas/groups";
 import Page from "@/components/layout/Page";
 import PageScroll from "@/components/layout/PageScroll";
 import UnsavedGuard from "@/components/layout/UnsavedGuard";
 import ActionButton from "@/components/ui/ActionButton";
 import Choice from "@/components/ui/Choice";
 import FormField from "@/components/ui/FormField";
+import Label from "@/components/ui/Label";
 import Section from "@/components/ui/Section";
 import { strings } from "@/locales";
+import { serverNow } from "@/store/connection";
+import CampfireFields from "./CampfireFields";
 import CardPreview from "./CardPreview";
 import ColorFields from "./ColorFields";
 import EmojiFields from "./EmojiFields";
@@ -16,11 +19,20 @@ import EmojiFields from "./EmojiFields";
 /** The page that creates or edits a group. `save` is the mutation that takes its values. */
 const GroupForm = ({ title, action, initial, save }) => {
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(groupStyle),
+    resolver: zodResolver(groupForm(initial, serverNow)),
     defaultValues: initial,
   });
   const { field: visibility } = useController({ control, name: "visibility" });
-  const submit = handleSubmit((values) => save.mutate(values));
+  // An edit sends only what was changed, so that it does not undo another admin's.
+  const changesIn = (values) =>
+    Object.fromEntries(
+      Object.entries(values).filter(
+        ([name, value]) => value !== formState.defaultValues[name],
+      ),
+    );
+  const submit = handleSubmit((values) =>
+    save.mutate(initial.id ? changesIn(values) : values),
+  );
 
   return (
     <Page
@@ -37,6 +49,11 @@ const GroupForm = ({ title, action, initial, save }) => {
           label={strings.groups.name}
           onSubmitEditing={submit}
         />
+        {initial.verified && (
+          <Label size="small" tone="muted" isCentered>
+            {strings.groups.renameWarning}
+          </Label>
+        )}
         <EmojiFields control={control} />
         <ColorFields control={control} setValue={setValue} />
         <Section
@@ -57,6 +74,7 @@ const GroupForm = ({ title, action, initial, save }) => {
           label={strings.groups.description}
           multiline
         />
+        <CampfireFields control={control} initial={initial} />
       </PageScroll>
       <UnsavedGuard
         isActive={formState.isDirty && !save.isPending && !save.isSuccess}

@@ -1,7 +1,24 @@
 import { useState } from "react";
+import Dialog from "@/components/layout/Dialog";
 import ActionButton from "@/components/ui/ActionButton";
+import Pending from "@/components/ui/Pending";
+import { useFreshInvite } from "@/hooks/groups/useInvite";
 import { strings } from "@/locales";
-import InviteDialog from "./InviteDialog";
+import InviteLink from "./InviteLink";
+
+const FreshInviteDialog = ({ groupId, onClose }) => {
+  const invite = useFreshInvite(groupId);
+
+  return (
+    <Dialog title={strings.groups.invite} onClose={onClose}>
+      {invite.data ? (
+        <InviteLink invite={invite.data} />
+      ) : (
+        <Pending query={invite} />
+      )}
+    </Dialog>
+  );
+};
 
 const InviteButton = ({ groupId }) => {
   const [isOpen, setIsOpen] = useState(false);
@@ -15,7 +32,7 @@ const InviteButton = ({ groupId }) => {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <InviteDialog groupId={groupId} onClose={() => setIsOpen(false)} />
+        <FreshInviteDialog groupId={groupId} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

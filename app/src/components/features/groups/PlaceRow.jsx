@@ -4,6 +4,7 @@ import ActionButton from "@/components/ui/ActionButton";
 import Emoji from "@/components/ui/Emoji";
 import Gradient from "@/components/ui/Gradient";
 import Label from "@/components/ui/Label";
+import Tile from "@/components/ui/Tile";
 import { useStyles } from "@/context/theme";
 import { useCard } from "@/hooks/groups/useCards";
 import { useJoinPublic } from "@/hooks/groups/useExplore";
@@ -20,8 +21,8 @@ const PlaceRow = ({ group }) => {
   const words = strings.groups.explore;
 
   return (
-    <View style={styles.row}>
-      <View style={styles.tile}>
+    <Tile style={styles.row}>
+      <View style={styles.emblem}>
         <Gradient colors={[group.colorA, group.colorB]} />
         <Emoji size={28}>{group.emoji}</Emoji>
       </View>
@@ -54,20 +55,18 @@ const PlaceRow = ({ group }) => {
           onPress={() => join.mutate(group.id)}
         />
       )}
-    </View>
+    </Tile>
   );
 };
 
-const stylesFor = ({ colors, radius, space }) => ({
+const stylesFor = ({ radius, space }) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.small,
     padding: space.small,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
   },
-  tile: {
+  emblem: {
     width: 55,
     height: 55,
     alignItems: "center",

@@ -1,13 +1,15 @@
+import { can } from "#protocol/permissions";
 import MissingPage from "@/components/layout/MissingPage";
 import Page from "@/components/layout/Page";
 import Pending from "@/components/ui/Pending";
 import { useCard } from "@/hooks/groups/useCards";
 import { strings } from "@/locales";
 
-/** Gives `children(card)` a group of mine, and otherwise shows why it cannot. */
-const WithCard = ({ groupId, children }) => {
+/** Gives `children(card)` a group of mine in which I may do what it `needs`, and otherwise shows why it cannot. */
+const WithCard = ({ groupId, needs = "group.view", children }) => {
   const query = useCard(groupId);
-  if (query.data) return children(query.data);
+  if (query.data)
+    return can(needs, query.data) ? children(query.data) : <MissingPage />;
   if (query.data === null && !query.isFetching) return <MissingPage />;
 
   return (

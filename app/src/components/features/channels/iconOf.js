@@ -1,0 +1,2 @@
+export const iconOf = ({ isPrivate }) =>
+  isPrivate ? "lock-closed-outline" : "chatbubble-outline";
