@@ -34,7 +34,7 @@ export function isQuiet({ start, end, timeZone }, at) {
 
 /**
  * `news` is `{ kind, at, place, authorId, mentions, blockerIds }`, of kind "message", "screenshot" or
- * "nudge". `settings` are the person's, and `isViewing` says whether they have its channel on screen.
+ * "nudge", which mentions the one person whom it is for. `settings` are the person's, and `isViewing` says whether they have its channel on screen.
  */
 export function shouldPush(news, { userId, settings, isViewing }) {
   const { levels, quietHours, screenshotAlerts } = settings;
@@ -43,10 +43,11 @@ export function shouldPush(news, { userId, settings, isViewing }) {
 
   const level = levelOf(levels, news.place);
   if (level === "none") return false;
-  // The one exception to quiet hours: these are all that such a person has asked to hear.
-  if (level === "mentions" && news.mentions.includes(userId)) return true;
+  const isMentioned = news.mentions.includes(userId);
+  const isAwake = () => !quietHours || !isQuiet(quietHours, news.at);
 
-  const isWanted =
-    news.kind === "screenshot" ? screenshotAlerts : level === "all";
-  return isWanted && !(quietHours && isQuiet(quietHours, news.at));
+  if (news.kind === "nudge") return isMentioned && isAwake();
+  if (news.kind === "screenshot") return screenshotAlerts && isAwake();
+  // The one exception to quiet hours: mentions are all that such a person has asked to hear.
+  return level === "mentions" ? isMentioned : isAwake();
 }

@@ -62,6 +62,7 @@ describe("the decision", () => {
     settings: { levels: { trip: level, ...more } },
   });
   const MENTION = { mentions: ["ada"] };
+  const NUDGE = { kind: "nudge", ...MENTION };
   const SCREENSHOT = { kind: "screenshot" };
 
   for (const [what, isPushed, ...given] of [
@@ -80,9 +81,10 @@ describe("the decision", () => {
     ["a message at night", false, { at: MIDNIGHT }],
     ["a mention at night, at all", false, MENTION, { at: MIDNIGHT }],
     ["a mention at night", true, MENTION, at("mentions"), { at: MIDNIGHT }],
-    ["a nudge", true, { kind: "nudge" }],
-    ["a nudge at mentions", false, { kind: "nudge" }, at("mentions")],
-    ["a nudge at night", false, { kind: "nudge", at: MIDNIGHT }],
+    ["my nudge at mentions", true, NUDGE, at("mentions")],
+    ["my nudge at none", false, NUDGE, at("none")],
+    ["my nudge at night", false, NUDGE, at("mentions"), { at: MIDNIGHT }],
+    ["another's nudge", false, NUDGE, { mentions: ["cy"] }],
     ["a screenshot at mentions", true, SCREENSHOT, at("mentions")],
     ["a screenshot at none", false, SCREENSHOT, at("none")],
     ["a screenshot at night", false, SCREENSHOT, { at: MIDNIGHT }],

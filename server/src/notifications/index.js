@@ -31,7 +31,7 @@ export async function setUp(parts) {
     const item = { kind: "role", groupId, detail: { role } };
     if (actorId !== userId) inBackground(items.record([userId], item));
   });
-  voice.events?.on("nudge", livePushes.nudge);
+  voice.events.on("nudge", livePushes.nudge);
 
   addRoutes({ ...parts, items, settings, devices, missedPushes });
   addBubbleRoutes({ ...parts, bubbles: createBubbles(parts) });

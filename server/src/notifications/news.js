@@ -59,18 +59,19 @@ export const newsOfMessages = (db, messages) =>
     })),
   );
 
-export const newsOfNudge = (db, { groupId, userId, displayName, at }) =>
+/** `userId` is up for talking, and `person` has turned up. */
+export const newsOfNudge = (db, { groupId, userId, person, isInRoom, at }) =>
   describe(db, [
     {
       kind: "nudge",
       at,
-      authorId: userId,
-      mentions: [],
+      authorId: person.id,
+      mentions: [userId],
       groupId,
       channelId: null,
       messageId: null,
       position: null,
-      senderName: displayName,
-      text: "is up for talking",
+      senderName: person.displayName,
+      text: isInRoom ? "is in the voice room" : "is up for talking too",
     },
   ]);

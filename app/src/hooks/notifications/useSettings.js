@@ -10,7 +10,7 @@ export const useSettings = () => useQuery(settingsQuery);
 /** Changes that follow each other quickly are saved in order. */
 const scope = { id: "notificationSettings" };
 
-export const useSaveSettings = () =>
-  useMutation({ mutationFn: saveSettings, scope });
+export const useSaveSettings = (meta) =>
+  useMutation({ mutationFn: saveSettings, scope, meta });
 
 export const useSaveLevel = () => useMutation({ mutationFn: saveLevel, scope });

@@ -1,3 +1,5 @@
+import { formatTime } from "../format";
+
 const ROLE_CHANGES = {
   owner: (group) => `You now own ${group}`,
   admin: (group) => `You are now an admin of ${group}`,
@@ -43,9 +45,11 @@ export default {
     none: "Nothing",
   },
   sameAsGroup: "Same as the group",
+  everywhere: "In every group",
   quietHours: "Quiet hours",
-  quietHoursOff: "Silence notifications at set times",
-  quietHoursOn: (timeZone) => `Every day, in ${timeZone.replace(/_/g, " ")}`,
+  quietHoursDetail: "Silence notifications at set times",
+  quietSpan: (start, end) => `${formatTime(start)} to ${formatTime(end)}`,
+  quietZone: (timeZone) => `Every day, in ${timeZone.replace(/_/g, " ")}`,
   quietHoursHelp:
     "Mentions still come through wherever the level is Mentions. The Notifications list records them all.",
   quietStart: "From",

@@ -1,10 +1,35 @@
+import { isOnline } from "@/store/connection";
+import { lockStore } from "@/store/lock";
+import { notificationsStore } from "@/store/notifications";
+import { sessionStore } from "@/store/session";
+import { getCards, watchCards } from "../groups/cards";
 import { socket } from "../socket/socket";
 import { refreshItems, refreshItemsIf } from "./items";
 import "./permissionWatch";
+import {
+  dismissOutdated,
+  dismissPushes,
+  fetchMissedPushes,
+  registerDevice,
+  showPush,
+} from "./pushes";
+import { PushGateway } from "./PushGateway";
 import { refreshSettings, showSettings } from "./settings";
+import { systemNotifications } from "./systemNotifications";
+import { openPush } from "./targets";
 
 // The next "ready" tries again.
-socket.on("ready", () => refreshSettings().catch(() => {}));
+socket.on("ready", () =>
+  Promise.allSettled([
+    refreshSettings(),
+    registerDevice().then(fetchMissedPushes),
+  ]),
+);
+notificationsStore.subscribe(({ permission }, before) => {
+  if (permission !== before.permission && isOnline())
+    registerDevice().catch(() => {});
+});
+
 socket.on("notification.settings", ({ settings }) => showSettings(settings));
 
 for (const type of ["ready", "notification.new", "notification.read"])
@@ -22,3 +47,29 @@ socket.on("message.updated", ({ message }) =>
 socket.on("read.updated", ({ channelId }) =>
   refreshItemsIf((item) => item.channelId === channelId && !item.read),
 );
+
+socket.on("push", showPush);
+systemNotifications.listen({ onOpen: openPush, onReply: PushGateway.onReply });
+
+socket.on("message.updated", ({ message }) => {
+  if (message.deletedAt)
+    dismissPushes(({ messageId }) => messageId === message.id);
+});
+
+// Every message changes the cards, but only channels and their read marks can end a notification.
+let marks;
+watchCards(() => {
+  const before = marks;
+  marks = JSON.stringify(
+    getCards().map(({ channels }) =>
+      channels.map(({ id, readPosition }) => [id, readPosition]),
+    ),
+  );
+  if (marks !== before) dismissOutdated();
+});
+
+// What is showing when the lock is turned on still has its content and its reply.
+lockStore.subscribe(({ isEnabled }, before) => {
+  const isChosenNow = sessionStore.getState().status === "signedIn";
+  if (isEnabled && !before.isEnabled && isChosenNow) dismissPushes();
+});

@@ -1,38 +1,32 @@
-import { View } from "react-native";
-import { LEVELS } from "#protocol/notifications";
 import Dialog from "@/components/layout/Dialog";
-import Glyph from "@/components/ui/Glyph";
-import Row from "@/components/ui/Row";
+import RadioRows from "@/components/ui/RadioRows";
 import { useSaveLevel } from "@/hooks/notifications/useSettings";
 import { strings } from "@/locales";
 
 const words = strings.notifications;
+const OPTIONS = { group: words.sameAsGroup, ...words.levelHelp };
 
-const ChannelLevelDialog = ({ channel, level: chosen, onClose }) => {
+/** `level` is missing while the channel follows its group. */
+const ChannelLevelDialog = ({ channel, level = "group", onClose }) => {
   const save = useSaveLevel();
-  const title = `#${channel.name}`;
 
-  const choose = (level) => {
-    save.mutate({ groupId: channel.groupId, channelId: channel.id, level });
+  const choose = (choice) => {
+    save.mutate({
+      groupId: channel.groupId,
+      channelId: channel.id,
+      level: choice === "group" ? null : choice,
+    });
     onClose();
   };
 
   return (
-    <Dialog title={title} isFlush onClose={onClose}>
-      <View role="radiogroup" aria-label={title}>
-        {[null, ...LEVELS].map((level) => (
-          <Row
-            key={level}
-            role="radio"
-            aria-checked={level === chosen}
-            title={words.levels[level] ?? words.sameAsGroup}
-            detail={words.levelHelp[level]}
-            onPress={() => choose(level)}
-          >
-            {level === chosen && <Glyph name="checkmark" tone="link" />}
-          </Row>
-        ))}
-      </View>
+    <Dialog title={`#${channel.name}`} onClose={onClose}>
+      <RadioRows
+        label={words.wholeGroup}
+        options={OPTIONS}
+        value={level}
+        onChange={choose}
+      />
     </Dialog>
   );
 };

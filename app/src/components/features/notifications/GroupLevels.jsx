@@ -44,7 +44,7 @@ const GroupLevels = ({ card, levels }) => {
       {channel && (
         <ChannelLevelDialog
           channel={channel}
-          level={levels[channel.id] ?? null}
+          level={levels[channel.id]}
           onClose={() => setChannel(null)}
         />
       )}

@@ -1,0 +1,3 @@
+export { addScreenshotListener } from "expo-screen-capture";
+
+export const canDetectScreenshots = () => true;

@@ -1,0 +1,2 @@
+export const addScreenshotListener = null;
+export const canDetectScreenshots = () => false;

@@ -1,0 +1,2 @@
+/** Only Android lets an app keep its socket while it is closed. */
+export const setStayConnected = null;
