@@ -31,9 +31,14 @@ const STAGES = {
 
   async postgres() {
     const { startPostgres } = await import("../server/testing/postgres.js");
-    const postgres = await startPostgres();
-    runNodeTests(testsIn("server"), { TEST_POSTGRES_URL: postgres.url });
+    const { startRedis } = await import("../server/testing/redis.js");
+    const [postgres, redis] = [await startPostgres(), await startRedis()];
+    runNodeTests(testsIn("server"), {
+      TEST_POSTGRES_URL: postgres.url,
+      TEST_REDIS_URL: redis.url,
+    });
     postgres.stop();
+    await redis.stop();
   },
 
   app: () => run("npx", ["jest"], { cwd: join(ROOT, "app"), env: EXPO_ENV }),

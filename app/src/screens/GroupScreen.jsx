@@ -17,7 +17,7 @@ const GroupScreen = ({ navigation, route }) => {
       <HereFaces groupId={groupId} />
       <RoundButton
         icon="information-circle-outline"
-        label={strings.common.groupInfo}
+        label={strings.groups.info.title}
         onPress={() => navigation.navigate("GroupInfo", { groupId })}
       />
     </>

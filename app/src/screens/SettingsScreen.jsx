@@ -1,3 +1,4 @@
+import AccountRows from "@/components/features/accounts/AccountRows";
 import ProfileSection from "@/components/features/accounts/ProfileSection";
 import SignOutRow from "@/components/features/accounts/SignOutRow";
 import ThemeSection from "@/components/features/accounts/ThemeSection";
@@ -23,6 +24,7 @@ const SettingsScreen = () => {
         <Section title={strings.accounts.account}>
           <PasswordRow />
           <SignOutRow />
+          <AccountRows />
         </Section>
       </PageScroll>
     </Page>

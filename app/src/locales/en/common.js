@@ -6,7 +6,6 @@ export default {
   save: "Save",
   retry: "Try again",
   loading: "Loading",
-  groupInfo: "Group info",
   privacy: "Privacy",
   goHome: "Go to Home",
   couldNotLoad: "This did not load",
