@@ -5,7 +5,9 @@ import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import { atExit } from "./machine.js";
 
-const BIN = fileURLToPath(new URL("../bin/group-chat.js", import.meta.url));
+export const BIN = fileURLToPath(
+  new URL("../bin/group-chat.js", import.meta.url),
+);
 
 async function addressFrom(child) {
   for await (const line of createInterface({ input: child.stdout })) {
@@ -30,7 +32,7 @@ export async function startProcess(
       };
       server.child = spawn(command[0], [...command.slice(1), "serve"], {
         env,
-        stdio: ["ignore", "pipe", "inherit"],
+        stdio: ["ignore", "pipe", "inherit", "ipc"],
       });
       server.exited = once(server.child, "exit");
       server.url = await addressFrom(server.child);

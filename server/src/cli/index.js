@@ -5,6 +5,7 @@ import { program } from "commander";
 import { SETTINGS, SetupError } from "../infra/config.js";
 import { addAccountCommands } from "./accounts.js";
 import { addDataCommands } from "./data.js";
+import { addModeratorCommand } from "./moderator.js";
 
 const PACKAGE = new URL("../../../package.json", import.meta.url);
 
@@ -56,6 +57,7 @@ program
 
 addDataCommands(program);
 addAccountCommands(program);
+addModeratorCommand(program);
 
 export async function runCommand(args) {
   try {

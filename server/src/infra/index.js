@@ -12,6 +12,9 @@ import { createSockets } from "./socket/index.js";
 /** How long a stopping server waits for work in progress. */
 const DRAIN_LIMIT = 10 * SECOND;
 
+/** After a restart everyone knocks at once, and whoever finds this queue full waits seconds to try again. */
+const LISTEN_BACKLOG = 4096;
+
 /** `onClose` collects what must be undone; `authenticate(db, token)` finds a session. */
 export async function openInfra({
   config,
@@ -46,7 +49,11 @@ export async function openInfra({
     parts: { config, clock, log, db, bus, files, jobs, http, sockets },
 
     async listen() {
-      await http.app.listen({ port: config.port, host: config.host });
+      await http.app.listen({
+        port: config.port,
+        host: config.host,
+        backlog: LISTEN_BACKLOG,
+      });
       return http.app.listeningOrigin;
     },
 
@@ -54,7 +61,7 @@ export async function openInfra({
     async stopIntake() {
       let stopWaiting;
       await Promise.race([
-        Promise.all([http.drain(), sockets.drain?.()]),
+        Promise.all([http.drain(), sockets.drain()]),
         new Promise(
           (giveUp) => (stopWaiting = clock.after(DRAIN_LIMIT, giveUp)),
         ),
