@@ -27,6 +27,11 @@ const secureAddress = (example) =>
     const { protocol, hostname } = new URL(url);
     return protocol === "https:" || LOOPBACK.test(hostname);
   }, "must start with https://");
+const listOf = (item) =>
+  z
+    .string()
+    .transform((list) => list.split(/[\s,]+/))
+    .pipe(z.array(item));
 const network = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   "must list addresses or ranges, such as 127.0.0.1,10.0.0.0/24",
@@ -45,10 +50,7 @@ export const SETTINGS = {
     .optional()
     .describe("a PEM certificate chain, to serve HTTPS"),
   TLS_KEY_FILE: z.string().optional().describe("that certificate's key"),
-  TRUST_PROXY: z
-    .string()
-    .transform((list) => list.split(/[\s,]+/))
-    .pipe(z.array(network))
+  TRUST_PROXY: listOf(network)
     .optional()
     .describe("the addresses or ranges of a proxy that serves HTTPS"),
   DATA_DIR: z
@@ -86,6 +88,23 @@ export const SETTINGS = {
     .string()
     .optional()
     .describe("its secret, unless it is a public client"),
+  ANDROID_CERT_SHA256: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(
+        /^([\dA-F]{2}:){31}[\dA-F]{2}$/,
+        "must list fingerprints of 32 pairs, such as AB:CD:...",
+      ),
+  )
+    .optional()
+    .describe("lets your Android build open invite links"),
+  APPLE_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[\dA-Z]{10}$/, "must be 10 letters and digits")
+    .optional()
+    .describe("lets your iOS build open invite links"),
   MAX_CONNECTIONS: wholeNumber(1, 1_000_000)
     .default(20_000)
     .describe("the sockets that this node accepts"),
@@ -149,6 +168,8 @@ export function readConfig(env) {
       clientId: settings.OIDC_CLIENT_ID,
       clientSecret: settings.OIDC_CLIENT_SECRET,
     },
+    androidCertFingerprints: settings.ANDROID_CERT_SHA256,
+    appleTeamId: settings.APPLE_TEAM_ID,
     maxConnections: settings.MAX_CONNECTIONS,
     rateLimitScale: settings.RATE_LIMIT_SCALE,
     logLevel: settings.LOG_LEVEL,

@@ -8,6 +8,9 @@ import { toJson } from "../database/index.js";
 /** Keeps an insert under both engines' limits on parameters. */
 const ROWS_PER_INSERT = 500;
 
+/** From what JSON makes of a value back to what a query takes, by type of column. */
+const REVIVERS = { json: toJson, bytea: (value) => Buffer.from(value.data) };
+
 const fileOf = (folder, table) => join(folder, `${table}.jsonl`);
 
 /** Resolves to the number of rows written. */
@@ -28,7 +31,9 @@ export async function writeTable(folder, table, rows) {
 
 /** Resolves to the number of rows inserted. */
 export async function loadTable(tx, folder, { name, columns }) {
-  const jsonColumns = columns.filter(({ dataType }) => /^json/i.test(dataType));
+  const revived = columns
+    .map((column) => [column.name, REVIVERS[column.dataType.toLowerCase()]])
+    .filter(([, revive]) => revive);
   const batch = [];
   const insertBatch = () =>
     tx.insertInto(name).values(batch.splice(0)).execute();
@@ -38,8 +43,8 @@ export async function loadTable(tx, folder, { name, columns }) {
     input: createReadStream(fileOf(folder, name)),
   })) {
     const row = JSON.parse(line);
-    for (const { name: column } of jsonColumns)
-      if (row[column] !== null) row[column] = toJson(row[column]);
+    for (const [column, revive] of revived)
+      if (row[column] !== null) row[column] = revive(row[column]);
     count += 1;
     if (batch.push(row) === ROWS_PER_INSERT) await insertBatch();
   }
