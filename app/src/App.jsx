@@ -7,6 +7,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from "react-native-safe-area-context";
+import AppLock from "@/components/features/phone/AppLock";
 import Backdrop from "@/components/layout/Backdrop";
 import Toasts from "@/components/layout/Toasts";
 import { preloadAll } from "@/components/ui/onDemand";
@@ -43,7 +44,9 @@ const Shell = () => {
           <Pending query={{}} />
         </Backdrop>
       ) : (
-        <Navigator />
+        <AppLock>
+          <Navigator />
+        </AppLock>
       )}
     </Toasts>
   );

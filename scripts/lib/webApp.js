@@ -3,6 +3,7 @@ import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
+import { writeOfflineFiles } from "./offlineFiles.js";
 import { EXPO_ENV, ROOT, run } from "./run.js";
 import { whenStale } from "./stamps.js";
 
@@ -13,6 +14,7 @@ const SOURCES = [
   "babel.config.js",
   "metro.config.js",
   "assets",
+  "plugins",
   "public",
   "src",
 ];
@@ -40,6 +42,7 @@ export const ensureWebApp = () =>
       ["expo", "export", "--platform", "web", "--output-dir", OUTPUT],
       { cwd: join(ROOT, "app"), env: EXPO_ENV },
     );
+    await writeOfflineFiles(OUTPUT);
     const names = await readdir(OUTPUT, { recursive: true });
     await Promise.all(
       names

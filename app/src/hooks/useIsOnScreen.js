@@ -1,6 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
+import { useStore } from "zustand";
+import { lockStore } from "@/store/lock";
 
 function subscribe(onChange) {
   const subscription = AppState.addEventListener("change", onChange);
@@ -13,5 +15,6 @@ export function useIsOnScreen() {
     subscribe,
     () => AppState.currentState === "background",
   );
-  return useIsFocused() && !isInBackground;
+  const isLocked = useStore(lockStore, (lock) => lock.isLocked);
+  return useIsFocused() && !isInBackground && !isLocked;
 }

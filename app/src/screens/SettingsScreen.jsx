@@ -2,6 +2,9 @@ import AccountRows from "@/components/features/accounts/AccountRows";
 import ProfileSection from "@/components/features/accounts/ProfileSection";
 import SignOutRow from "@/components/features/accounts/SignOutRow";
 import ThemeSection from "@/components/features/accounts/ThemeSection";
+import NotificationsSection from "@/components/features/notifications/NotificationsSection";
+import LockRow from "@/components/features/phone/LockRow";
+import ScreenshotAlertsRow from "@/components/features/phone/ScreenshotAlertsRow";
 import HidePresenceRow from "@/components/features/presence/HidePresenceRow";
 import PasswordRow from "@/components/features/signIn/PasswordRow";
 import Page from "@/components/layout/Page";
@@ -18,8 +21,11 @@ const SettingsScreen = () => {
       <PageScroll>
         <ProfileSection profile={profile} />
         <ThemeSection />
+        <NotificationsSection />
         <Section title={strings.common.privacy}>
           <HidePresenceRow />
+          <LockRow />
+          <ScreenshotAlertsRow />
         </Section>
         <Section title={strings.accounts.account}>
           <PasswordRow />

@@ -6,4 +6,5 @@ import "./messages/sync";
 import "./presence/sync";
 import "./media/sync";
 import "./voice/sync";
+import "./phone/sync";
 import "./notifications/sync";
