@@ -39,23 +39,32 @@ export function createGroups({ db, clock, jobs, access, events }) {
       { channelId },
     );
 
-  /** Stores what `decide(row, access)` returns, under the group's lock. Resolves to the row as it was. */
+  /**
+   * Stores the changes that `decide(row, access)` returns, if any, under the group's lock, and tells the
+   * members. Resolves to the row as it was before them, or to nothing when there were none.
+   */
   async function revise(groupId, decide) {
     const old = await access.change(groupId, async (tx, before) => {
       const row = await queries.findGroup(tx, groupId);
       const revised = decide(row, before);
+      if (!revised) return null;
       await queries.updateGroup(tx, groupId, revised);
       await reindex(tx, { ...row, ...revised });
       return row;
     });
-    await announce(groupId);
+    if (old) await announce(groupId);
     return old;
   }
 
   // Every write checks the end for itself. This tells open sockets, and voice through the new version.
   jobs.every(SECOND, async function announceEnds() {
     for (const { id } of await queries.listUnannouncedEnds(db, clock.now()))
-      await revise(id, (row, before) => ({ isEndAnnounced: before.isClosed }));
+      await revise(
+        id,
+        (row) =>
+          !row.isEndAnnounced &&
+          row.endsAt <= clock.now() && { isEndAnnounced: true },
+      );
   });
 
   return {
@@ -135,9 +144,9 @@ export function createGroups({ db, clock, jobs, access, events }) {
             row.name !== name &&
             "The group was renamed meanwhile. Look at it again.",
         );
-        return { verified };
+        return row.verified !== verified && { verified };
       });
-      return old.verified !== verified;
+      return Boolean(old);
     },
 
     /** `demandRight(access)` refuses those who may not. Everything in the group goes with its row. */

@@ -1,23 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-import ChannelFaces from "@/components/features/presence/ChannelFaces";
-import CountDisc from "@/components/ui/CountDisc";
-import Row from "@/components/ui/Row";
 import Section from "@/components/ui/Section";
 import { strings } from "@/locales";
-import { iconOf } from "./iconOf";
-
-const describe = ({ name, isPrivate, unreadCount }) =>
-  [
-    name,
-    isPrivate && strings.channels.isPrivate,
-    unreadCount > 0 && strings.home.unread(unreadCount),
-  ]
-    .filter(Boolean)
-    .join(", ");
+import ChannelRow from "./ChannelRow";
 
 /** A group's channels under their categories. They arrive in order, those of one category together. */
-const ChannelList = ({ card: { id: groupId, channels } }) => {
-  const { navigate } = useNavigation();
+const ChannelList = ({ card: { channels } }) => {
   const categories = new Map(
     channels.map(({ categoryId, categoryName }) => [categoryId, categoryName]),
   );
@@ -27,16 +13,7 @@ const ChannelList = ({ card: { id: groupId, channels } }) => {
       {channels
         .filter((channel) => channel.categoryId === categoryId)
         .map((channel) => (
-          <Row
-            key={channel.id}
-            icon={iconOf(channel)}
-            title={channel.name}
-            label={describe(channel)}
-            onPress={() => navigate("Chat", { groupId, channelId: channel.id })}
-          >
-            <ChannelFaces groupId={groupId} channelId={channel.id} />
-            <CountDisc count={channel.unreadCount} />
-          </Row>
+          <ChannelRow key={channel.id} channel={channel} />
         ))}
     </Section>
   ));
