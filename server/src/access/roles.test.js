@@ -1,0 +1,435 @@
+/** Every route and socket event, tried by everyone. A new one fails here until it has its row. */
+import assert from "node:assert/strict";
+import { describe, it } from "node:test";
+import { TRIP, until, useServer } from "#testing";
+import {
+  createScene,
+  formWith,
+  PICTURE,
+  STANDINGS,
+  uploadAs,
+} from "../../testing/roleScene.js";
+import { newId } from "../infra/ids.js";
+
+const OWNER = ["owner"];
+const ADMINS = [...OWNER, "admin"];
+const MEMBERS = [...ADMINS, "member"];
+const AUTHOR = ["member"];
+const MODERATOR = ["moderator"];
+const SIGNED_IN = STANDINGS.filter((standing) => standing !== "nobody");
+const UNBANNED = SIGNED_IN.filter((standing) => standing !== "banned");
+const ANYONE = STANDINGS;
+
+/** The call uses up what it acts on, so each person who may make it gets a scene of their own. */
+const SPENDS = { spends: true };
+/** The route takes a credential of its own, which nobody here has; a session must not stand in for it. */
+const OWN_CREDENTIAL = [[], { refusals: [400, 401, 403, 404] }];
+
+const sending = (body, options) => ({ body, ...options });
+const withOwnUpload = (fields) => async (scene, person) => ({
+  ...fields,
+  mediaId: person.id ? await uploadAs(person) : newId(),
+});
+const text = () => ({ clientId: newId(), text: "hi" });
+const bystander = (scene) => ({ userId: scene.bystander.id });
+
+/** Who may make the call, and how it is made. `ids` swaps what a path's `:name` stands for. */
+const ROUTES = {
+  "GET /health": [ANYONE],
+  "POST /auth/provider/accounts": [
+    ANYONE,
+    sending(() => ({
+      username: newId().slice(-12),
+      password: "long enough",
+      displayName: "New",
+      codeChallenge: "c".repeat(43),
+    })),
+  ],
+  "POST /auth/provider/login": OWN_CREDENTIAL,
+  "GET /auth/provider": [
+    ANYONE,
+    {
+      query: `?redirect_uri=/signed-in&state=12345678&code_challenge=${"c".repeat(43)}`,
+    },
+  ],
+  "POST /auth/provider": OWN_CREDENTIAL,
+  "POST /auth/session": OWN_CREDENTIAL,
+  "DELETE /auth/session": [SIGNED_IN, SPENDS],
+  "GET /me/sign-in": [SIGNED_IN],
+  "PUT /me/password": [
+    [],
+    sending(
+      { currentPassword: "a wrong one", newPassword: "long enough" },
+      { refusals: [400, 401, 403, 404] },
+    ),
+  ],
+  "GET /me": [SIGNED_IN],
+  "PATCH /me": [SIGNED_IN, sending({ hidePresence: false })],
+  "DELETE /me": [SIGNED_IN, SPENDS],
+  "GET /me/bequests": [SIGNED_IN],
+  "PUT /me/avatar": [SIGNED_IN, sending(withOwnUpload())],
+  "DELETE /me/avatar": [SIGNED_IN],
+  "PUT /me/card-order": [
+    SIGNED_IN,
+    sending((scene) => ({ groupIds: [scene.group.id] })),
+  ],
+  "GET /blocks": [SIGNED_IN],
+  "PUT /blocks/:userId": [SIGNED_IN],
+  "DELETE /blocks/:userId": [SIGNED_IN],
+  "POST /people/lookup": [SIGNED_IN, sending({ ids: [] })],
+
+  "GET /explore": [SIGNED_IN],
+  "GET /groups": [SIGNED_IN],
+  "POST /groups": [SIGNED_IN, sending(TRIP)],
+  "GET /groups/:groupId": [MEMBERS],
+  "PATCH /groups/:groupId": [ADMINS, sending({ description: "New" })],
+  "DELETE /groups/:groupId": [OWNER, SPENDS],
+  "PATCH /groups/:groupId/card": [MEMBERS, sending({ pinned: true })],
+  "POST /groups/:groupId/join": [
+    UNBANNED,
+    { ids: { groupId: "publicGroupId" } },
+  ],
+  "GET /groups/:groupId/members": [MEMBERS],
+  "PATCH /groups/:groupId/members/:userId": [
+    OWNER,
+    sending({ role: "admin" }, SPENDS),
+  ],
+  "DELETE /groups/:groupId/members/:userId": [ADMINS, SPENDS],
+  "PUT /groups/:groupId/owner": [OWNER, sending(bystander, SPENDS)],
+  "GET /groups/:groupId/bans": [ADMINS],
+  "PUT /groups/:groupId/bans/:userId": [ADMINS, SPENDS],
+  "DELETE /groups/:groupId/bans/:userId": [
+    ADMINS,
+    { ids: { userId: "outcastId" }, ...SPENDS },
+  ],
+  "GET /groups/:groupId/invites": [ADMINS],
+  "POST /groups/:groupId/invites": [ADMINS],
+  "GET /invites/:code": [ANYONE],
+  "POST /invites/:code/join": [UNBANNED, SPENDS],
+  "DELETE /invites/:code": [ADMINS, SPENDS],
+  "POST /groups/:groupId/verification": [
+    ADMINS,
+    sending({ text: "It is us" }, SPENDS),
+  ],
+  "GET /groups/:groupId/vouches": [MEMBERS],
+  "GET /groups/:groupId/presence": [MEMBERS],
+  "GET /lamps": [SIGNED_IN],
+  "PUT /groups/:groupId/lamp": [MEMBERS],
+  "DELETE /groups/:groupId/lamp": [MEMBERS],
+
+  "GET /groups/:groupId/channels": [MEMBERS],
+  "POST /groups/:groupId/channels": [
+    ADMINS,
+    sending(() => ({ name: newId().slice(-12) })),
+  ],
+  "PATCH /channels/:channelId": [ADMINS, sending({ name: "renamed" })],
+  "POST /channels/:channelId/move": [ADMINS, sending({ direction: "down" })],
+  "DELETE /channels/:channelId": [
+    ADMINS,
+    { ids: { channelId: "spareChannelId" }, ...SPENDS },
+  ],
+  "GET /groups/:groupId/categories": [MEMBERS],
+  "POST /groups/:groupId/categories": [
+    ADMINS,
+    sending(() => ({ name: newId().slice(-12) })),
+  ],
+  "PATCH /categories/:categoryId": [ADMINS, sending({ name: "Renamed" })],
+  "POST /categories/:categoryId/move": [ADMINS, sending({ direction: "down" })],
+  "DELETE /categories/:categoryId": [ADMINS, SPENDS],
+
+  "GET /channels/:channelId/messages": [MEMBERS],
+  "POST /channels/:channelId/messages": [MEMBERS, sending(text)],
+  "GET /channels/:channelId/changes": [MEMBERS, { query: "?since=0" }],
+  "GET /channels/:channelId/ticks": [MEMBERS, { query: "?from=1" }],
+  "GET /messages/:messageId": [MEMBERS],
+  "PATCH /messages/:messageId": [AUTHOR, sending({ text: "edited" })],
+  "DELETE /messages/:messageId": [MEMBERS, SPENDS],
+  "GET /messages/:messageId/reactions": [MEMBERS],
+  "PUT /messages/:messageId/reactions/:emoji": [MEMBERS],
+  "DELETE /messages/:messageId/reactions/:emoji": [MEMBERS],
+  "GET /groups/:groupId/emoji": [MEMBERS],
+  "POST /groups/:groupId/emoji": [
+    ADMINS,
+    sending((...args) =>
+      withOwnUpload({ shortcode: newId().slice(-12) })(...args),
+    ),
+  ],
+  "DELETE /groups/:groupId/emoji/:emojiId": [ADMINS, SPENDS],
+
+  "POST /media": [SIGNED_IN, sending(() => formWith(PICTURE))],
+  "GET /media/:mediaId": [MEMBERS],
+  "GET /media/:mediaId/file": [MEMBERS],
+  "GET /media/:mediaId/thumbnail": [MEMBERS],
+  "POST /media/:mediaId/copies": [MEMBERS],
+  "DELETE /media/:mediaId": [
+    AUTHOR,
+    { ids: { mediaId: "looseMediaId" }, ...SPENDS },
+  ],
+  "GET /channels/:channelId/media": [MEMBERS],
+  "GET /groups/:groupId/gifs": [MEMBERS],
+
+  "GET /notifications": [SIGNED_IN],
+  "POST /notifications/read": [SIGNED_IN, sending({})],
+  "GET /notifications/settings": [SIGNED_IN],
+  "PATCH /notifications/settings": [
+    SIGNED_IN,
+    sending({ screenshotAlerts: true }),
+  ],
+  "PUT /groups/:groupId/notify-level": [MEMBERS, sending({ level: "none" })],
+  "POST /devices": [
+    SIGNED_IN,
+    sending(() => ({ pushToken: newId(), platform: "web" })),
+  ],
+  "GET /pushes": [SIGNED_IN],
+  "POST /channels/:channelId/screenshots": [MEMBERS, sending(text)],
+  "POST /channels/:channelId/bubble-ticket": [MEMBERS],
+  "POST /bubbles/:channelId": OWN_CREDENTIAL,
+  "GET /bubbles/:channelId": OWN_CREDENTIAL,
+  "POST /bubbles/:channelId/messages": [[], sending(text, OWN_CREDENTIAL[1])],
+  "POST /bubbles/:channelId/read": [
+    [],
+    sending(() => ({ messageId: newId() }), OWN_CREDENTIAL[1]),
+  ],
+
+  "GET /tickets": [SIGNED_IN],
+  "POST /tickets": [SIGNED_IN, sending({ subject: "Help", body: "Please" })],
+  "GET /tickets/:ticketId": [AUTHOR],
+  "POST /tickets/:ticketId/messages": [AUTHOR, sending({ text: "More" })],
+  "POST /reports": [
+    MEMBERS,
+    sending((scene) => ({
+      kind: "group",
+      targetId: scene.group.id,
+      reason: "spam",
+    })),
+  ],
+
+  "GET /console": [MODERATOR],
+  "GET /console/tickets/:ticketId": [MODERATOR],
+  "POST /console/tickets/:ticketId": [
+    MODERATOR,
+    sending({ text: "Done", action: "answer" }),
+  ],
+  "GET /console/reports": [MODERATOR],
+  "POST /console/reports/:reportId": [
+    MODERATOR,
+    sending({ outcome: "dismissed" }),
+  ],
+  "GET /console/people": [MODERATOR],
+  "POST /console/people/:userId/suspension": [
+    MODERATOR,
+    sending({ isSuspended: "true" }, SPENDS),
+  ],
+  "GET /console/groups": [MODERATOR],
+  "GET /console/groups/:groupId": [MODERATOR],
+  "POST /console/groups/:groupId/verification": [
+    MODERATOR,
+    sending({ isVerified: "true", name: TRIP.name }, SPENDS),
+  ],
+  "POST /console/groups/:groupId/vouches": [
+    MODERATOR,
+    sending(
+      async (scene) => ({
+        vouchedGroupId: await scene.idOf("publicGroupId"),
+        isVouched: "true",
+      }),
+      { ids: { groupId: "verifiedGroupId" }, ...SPENDS },
+    ),
+  ],
+  "POST /console/groups/:groupId/owner": [
+    MODERATOR,
+    sending(bystander, SPENDS),
+  ],
+  "POST /console/groups/:groupId/removal": [
+    MODERATOR,
+    sending({ isSure: "on" }, SPENDS),
+  ],
+};
+
+const inGroup = (scene) => ({ groupId: scene.group.id });
+const inChannel = (scene) => ({ channelId: scene.group.channelId });
+const atMessage = async (scene) => ({
+  ...inChannel(scene),
+  messageId: await scene.idOf("messageId"),
+});
+const seatOf = (watcher, id) =>
+  watcher
+    .all("voice.participants")
+    .at(-1)
+    ?.participants.find(({ userId }) => userId === id);
+
+const hasMark =
+  (column) =>
+  async ({ db, scene, id }) => {
+    const marks = db
+      .selectFrom("marks")
+      .select(column)
+      .where("userId", "=", id);
+    return (
+      (
+        await marks
+          .where("channelId", "=", scene.group.channelId)
+          .executeTakeFirst()
+      )?.[column] > 0
+    );
+  };
+
+/**
+ * Who an event works for: its fields, and how to tell that it did. `watcher` is the bystander's socket,
+ * in the channel and the voice room; `isSeated` has the sender ask for a seat first.
+ */
+const EVENTS = {
+  "message.send": [
+    MEMBERS,
+    (scene) => ({ ...inChannel(scene), ...text() }),
+    ({ watcher, id }) =>
+      watcher.all("message.new").some(({ message }) => message.authorId === id),
+  ],
+  typing: [
+    MEMBERS,
+    inChannel,
+    ({ watcher, id }) =>
+      watcher.all("typing").some(({ userIds }) => userIds.includes(id)),
+  ],
+  delivered: [MEMBERS, atMessage, hasMark("deliveredPosition")],
+  read: [MEMBERS, atMessage, hasMark("readPosition")],
+  resume: [
+    MEMBERS,
+    (scene) => ({ cursors: [inChannel(scene)] }),
+    ({ link }) =>
+      link.all("channel.heads").some(({ heads }) => heads.length > 0),
+  ],
+  "presence.set": [
+    MEMBERS,
+    inGroup,
+    async ({ scene, id }) =>
+      JSON.stringify(
+        await scene.bystander.call("GET", `/groups/${scene.group.id}/presence`),
+      ).includes(id),
+  ],
+  "voice.join": [MEMBERS, inGroup, ({ watcher, id }) => seatOf(watcher, id)],
+  "voice.mute": [
+    MEMBERS,
+    () => ({ muted: false }),
+    ({ watcher, id }) => seatOf(watcher, id)?.muted === false,
+    { isSeated: true },
+  ],
+  "voice.leave": [
+    MEMBERS,
+    () => ({}),
+    ({ watcher, link, id }) =>
+      link.all("voice.joined").length > 0 && !seatOf(watcher, id),
+    { isSeated: true },
+  ],
+  "voice.moderate": [
+    ADMINS,
+    (scene) => ({ ...inGroup(scene), ...bystander(scene), action: "mute" }),
+    ({ watcher, scene, link }) =>
+      link.all("error").length === 0 &&
+      seatOf(watcher, scene.bystander.id).muted,
+  ],
+};
+
+describe("who may do what", () => {
+  const server = useServer({ RATE_LIMIT_SCALE: "100" });
+  let sharedScene;
+
+  it("has a row for every route and event", () => {
+    const { http, sockets } = server.parts;
+    assert.deepEqual(
+      http.routes.map(({ method, url }) => `${method} ${url}`).sort(),
+      Object.keys(ROUTES).sort(),
+    );
+    assert.deepEqual(
+      [...sockets.handlers.keys()].sort(),
+      Object.keys(EVENTS).sort(),
+    );
+  });
+
+  for (const [
+    route,
+    [allowed, { body, query = "", ids = {}, spends, refusals } = {}],
+  ] of Object.entries(ROUTES)) {
+    const [method, pattern] = route.split(" ");
+
+    async function statusFor(scene, standing) {
+      const person = scene[standing];
+      const parts = pattern
+        .split("/")
+        .map((part) =>
+          part.startsWith(":")
+            ? scene.idOf(ids[part.slice(1)] ?? part.slice(1))
+            : part,
+        );
+      const path = (await Promise.all(parts)).join("/") + query;
+      return (
+        await person.attempt(
+          method,
+          path,
+          typeof body === "function" ? await body(scene, person) : body,
+        )
+      ).status;
+    }
+
+    it(route, async () => {
+      sharedScene ??= await createScene(server);
+      for (const standing of STANDINGS.filter(
+        (one) => !allowed.includes(one),
+      )) {
+        const status = await statusFor(sharedScene, standing);
+        assert.ok(
+          (refusals ?? (standing === "nobody" ? [401] : [403, 404])).includes(
+            status,
+          ),
+          `${standing} got ${status}`,
+        );
+      }
+      for (const standing of allowed) {
+        const status = await statusFor(
+          spends ? await createScene(server) : sharedScene,
+          standing,
+        );
+        assert.ok(status < 300, `${standing} got ${status}`);
+      }
+    });
+  }
+
+  for (const [
+    type,
+    [allowed, fieldsFor, hasWorked, { isSeated } = {}],
+  ] of Object.entries(EVENTS)) {
+    it(`the ${type} event`, async () => {
+      const scene = await createScene(server);
+      await assert.rejects(scene.nobody.connect(), /401/);
+      const watcher = await scene.bystander.connect();
+      watcher.emit("presence.set", { ...inGroup(scene), ...inChannel(scene) });
+      watcher.emit("voice.join", { ...inGroup(scene), muted: false });
+      await until(
+        () => seatOf(watcher, scene.bystander.id),
+        "the watcher's seat",
+      );
+
+      async function attempt(standing) {
+        const { id, connect } = scene[standing];
+        const link = await connect();
+        if (isSeated)
+          link.emit("voice.join", { ...inGroup(scene), muted: true });
+        if (isSeated && allowed.includes(standing))
+          await until(() => seatOf(watcher, id), "a seat");
+        link.emit(type, await fieldsFor(scene));
+        await link.settle();
+        return () =>
+          hasWorked({ db: server.parts.db, scene, watcher, link, id });
+      }
+
+      // Refusals can be silent, so they go first and are judged once the later attempts have worked.
+      const refused = [];
+      for (const standing of SIGNED_IN.filter((one) => !allowed.includes(one)))
+        refused.push([standing, await attempt(standing)]);
+      for (const standing of allowed)
+        await until(await attempt(standing), `it to work for ${standing}`);
+      for (const [standing, check] of refused)
+        assert.ok(!(await check()), `it worked for ${standing}`);
+    });
+  }
+});
