@@ -2,10 +2,12 @@ import { z } from "zod";
 import { pingDatabase } from "./database/index.js";
 import { Refusal } from "./errors.js";
 
-const unreachable = (what) =>
-  new Refusal(503, "unavailable", `The server cannot reach its ${what}.`);
+/** For `catch`: turns any failure into a refusal that names what is missing. */
+const lacking = (what) => () => {
+  throw new Refusal(503, "unavailable", `The server cannot reach ${what}.`);
+};
 
-export function addHealthRoute({ db, http }) {
+export function addHealthRoute({ db, bus, http }) {
   http.route({
     method: "GET",
     url: "/health",
@@ -16,9 +18,8 @@ export function addHealthRoute({ db, http }) {
     options: { onRequest: [], logLevel: "warn" },
     async handle(request, reply) {
       reply.header("cache-control", "no-store");
-      await pingDatabase(db).catch(() =>
-        Promise.reject(unreachable("database")),
-      );
+      await pingDatabase(db).catch(lacking("its database"));
+      await bus.leases.holderOf("health").catch(lacking("Redis"));
       return { status: "ok" };
     },
   });

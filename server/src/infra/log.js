@@ -1,7 +1,7 @@
 /** JSON lines on standard output. Fields are logged by list, so that no secret or message text slips in. */
 import { pino } from "pino";
 
-const serializers = {
+export const serializers = {
   // Addresses hold invite codes, sign-in codes and searches; a route's pattern holds none.
   req: ({ method, routeOptions, ip }) => ({
     method,
