@@ -76,6 +76,8 @@ const STEPS = {
   close: (device) => device.lose((link) => hangUp(server, link)),
   fallSilent: (device) => device.lose(fallSilent),
   reconnect: (device) => device.connect(),
+  switchNetwork: (device) =>
+    device.lose(fallSilent).then(() => device.connect()),
   wait: (device, scene, seconds) => clock.pass(seconds, linksOf(scene)),
 
   async toggleHiding({ person }, { hiddenIds }) {
@@ -95,7 +97,15 @@ const STEPS = {
   },
 };
 
-const WEIGHTS = { open: 8, wait: 6, reconnect: 4, restart: 1, toggleHiding: 1 };
+const WEIGHTS = {
+  open: 8,
+  wait: 6,
+  goHome: 4,
+  reconnect: 4,
+  switchNetwork: 4,
+  restart: 1,
+  toggleHiding: 1,
+};
 
 const step = fc.tuple(
   fc.oneof(

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { Gesture, PointerType } from "react-native-gesture-handler";
 import { makeMutable, withSpring, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -81,17 +81,24 @@ function dragGesture(card, { x, y, fingerY }, { onStart, onEnd }) {
 export function useCardGestures(card, { hand, handling, onTouch }) {
   const [grip] = useState(createGrip);
   const [isSwiped, setIsSwiped] = useState(false);
+  const [isCarried, setIsCarried] = useState(false);
 
   const gesture = useMemo(() => {
     function begin(isSwipe) {
       handling.begin();
       onTouch(card.id);
       setIsSwiped(isSwipe);
+      setIsCarried(true);
+    }
+
+    function end() {
+      handling.end();
+      setIsCarried(false);
     }
 
     const swipe = swipeGesture(card, grip, {
       onStart: () => begin(true),
-      onEnd: handling.end,
+      onEnd: end,
     });
     const drag = dragGesture(card, grip, {
       onStart() {
@@ -101,7 +108,7 @@ export function useCardGestures(card, { hand, handling, onTouch }) {
       },
       onEnd(isDropped) {
         hand.letGo(isDropped);
-        handling.end();
+        end();
         for (const offset of [grip.x, grip.y, grip.scrolled, grip.lift])
           offset.set(withSpring(0, CARD_SPRING));
       },
@@ -109,5 +116,11 @@ export function useCardGestures(card, { hand, handling, onTouch }) {
     return Gesture.Race(swipe, drag);
   }, [card, grip, hand, handling, onTouch]);
 
-  return { gesture, grip, isSwiped };
+  // A card that is removed while it is carried never sees its gesture end.
+  useEffect(
+    () => (isCarried ? handling.end : undefined),
+    [isCarried, handling],
+  );
+
+  return { gesture, grip, isSwiped, isCarried };
 }

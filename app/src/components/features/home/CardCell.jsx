@@ -14,7 +14,7 @@ const LIFT_SCALE = 0.06;
 
 /** A card in its place on the board: it glides when its place changes, and follows a finger away from it. */
 const CardCell = ({ card, index, grid, isOnTop, board }) => {
-  const { gesture, grip, isSwiped } = useCardGestures(card, board);
+  const { gesture, grip, isSwiped, isCarried } = useCardGestures(card, board);
   const { x, y } = grid.pointOf(index);
   const frame = {
     width: grid.cardWidth,
@@ -42,7 +42,12 @@ const CardCell = ({ card, index, grid, isOnTop, board }) => {
       <Animated.View role="listitem" style={[styles.cell, frame, place]}>
         {isSwiped && isOnTop && <SwipeHints card={card} offset={grip.x} />}
         <Animated.View style={[styles.card, away]}>
-          <GroupCard card={card} onOpen={board.onOpen} onMenu={board.onMenu} />
+          <GroupCard
+            card={card}
+            isCarried={isCarried}
+            onOpen={board.onOpen}
+            onMenu={board.onMenu}
+          />
         </Animated.View>
       </Animated.View>
     </GestureDetector>

@@ -14,8 +14,8 @@ const CardGlow = ({ card, isLit }) => {
     opacity: withTiming(isLit ? 1 : 0, FADE),
   }));
   const boxShadow = [
-    `-3px -3px 14px ${withOpacity(card.colorA, 0.7)}`,
-    `3px 3px 14px ${withOpacity(card.colorB, 0.7)}`,
+    `-3px -3px 14px ${withOpacity(card.colorA, 0.6)}`,
+    `3px 3px 14px ${withOpacity(card.colorB, 0.6)}`,
   ].join(", ");
 
   return <Animated.View style={[styles.glow, { boxShadow }, brightness]} />;
