@@ -152,7 +152,8 @@ for (const [way, device, pointerOn] of [
     await hands.lift("D");
     await hands.letGo();
     await button(page.getByRole("dialog", { name: "D" }), /^Pin/).click();
-    await expectCards(page, "C*D*A");
+    await expectSaved(ada, "D*C*A");
+    await expectCards(page, "D*C*A");
   });
 }
 

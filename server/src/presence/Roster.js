@@ -11,7 +11,7 @@ function unfile(index, key, item) {
 }
 
 /**
- * Every stay on every node. A stay is one link's time in one group:
+ * The stays, on any node, in the groups that this node follows. A stay is one link's time in one group:
  * `{ id, nodeId, sessionId, runId, person, groupId, channelId, accessVersion, state, isHidden, since, until }`.
  * Its `state` is "looking", "background" or "cut", and it ends at `until` unless its node renews it.
  */

@@ -11,8 +11,8 @@ import { createUpdates } from "./updates.js";
 import { createVisits } from "./visits.js";
 
 export async function setUp(parts) {
-  const { bus, clock, jobs, http, sockets, access } = parts;
-  const replication = await createReplication(parts);
+  const { clock, jobs, http, sockets, access } = parts;
+  const replication = createReplication(parts);
   const { roster } = replication;
   const profiles = await createProfiles({ ...parts, replication });
   const visits = createVisits({ ...parts, replication, profiles });
@@ -22,6 +22,7 @@ export async function setUp(parts) {
     new Gathering(roster.inGroup(groupAccess.groupId), groupAccess);
 
   async function countOthers(userId, groupId) {
+    await replication.catchUp(groupId);
     if (!roster.hasGroup(groupId)) return 0;
     const groupAccess =
       access.audience.inGroup(groupId)?.access ??
@@ -41,10 +42,8 @@ export async function setUp(parts) {
   });
   jobs.every(SECOND, function keepStaysTrue() {
     visits.renew();
-    replication.dropLapsed();
+    replication.tidy();
   });
-  bus.onBreak(replication.callRoll);
-  replication.callRoll();
 
   sockets.event({
     type: "presence.set",
@@ -64,6 +63,7 @@ export async function setUp(parts) {
     answer: listOf(personHere),
     async handle({ userId, params }) {
       const groupAccess = await access.demand(userId, "group.view", params);
+      await replication.catchUp(params.groupId);
       return { items: gatheringIn(groupAccess).listFor(userId, groupAccess) };
     },
   });
@@ -80,7 +80,7 @@ export async function setUp(parts) {
       voiceCount: updates.voiceCountOf(groupId),
     }),
 
-    /** Whether the channel is on one of the person's screens now, on any node, hidden or not. */
+    /** Whether the channel is on one of the person's screens now, hidden or not. Ask a node that they have a link to. */
     isViewing: (userId, channelId) =>
       roster
         .ofUser(userId)

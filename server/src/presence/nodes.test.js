@@ -3,7 +3,13 @@ import { it } from "node:test";
 import { v4 as newId } from "uuid";
 import { startServer, until } from "#testing";
 import { startNodes } from "../../testing/nodes.js";
-import { createStillClock, enter, go, listOf } from "../../testing/presence.js";
+import {
+  cardOf,
+  createStillClock,
+  enter,
+  go,
+  listOf,
+} from "../../testing/presence.js";
 
 /** Ada watches from the first node, which also answers everyone's REST calls. */
 async function setScene(t) {
@@ -73,6 +79,21 @@ it("tells a node that starts later who is already here", async (t) => {
   nodes.push(await startServer({ settings: nodes[0].settings, clock }));
   const link = await cleo.connect(nodes[2].url);
   assert.equal((await link.expect("presence.update")).faces[0].id, ben.id);
+});
+
+it("sends a node only the groups that it needs, and still answers for the others", async (t) => {
+  const { clock, nodes, ben, cleo, home } = await setScene(t);
+  const club = await ben.makeGroup([cleo]);
+  const far = await enter(ben, club, { url: nodes[1].url });
+  const followers = () => nodes[1].parts.bus.countOthers(`presence:${club.id}`);
+  assert.equal(await followers(), 0);
+
+  assert.equal((await cardOf(cleo, club)).hereCount, 1);
+  assert.equal((await listOf(cleo, club))[0].id, ben.id);
+  assert.equal(await followers(), 1);
+  await clock.pass(11, [home, far]);
+  await until(async () => (await followers()) === 0);
+  assert.equal((await cardOf(cleo, club)).hereCount, 1);
 });
 
 it("catches up on what happened while Redis was away", async (t) => {

@@ -29,31 +29,30 @@ export function createVisits({ bus, clock, access, replication, profiles }) {
     visits.delete(connection);
   }
 
-  /** What the same app left behind on an earlier link, which may not have closed yet. */
-  const leftoversOf = ({ userId, sessionId }, runId) =>
-    roster
-      .ofUser(userId)
-      .filter((stay) => stay.sessionId === sessionId)
-      .filter((stay) => stay.state === "cut" || (runId && stay.runId === runId))
-      .map(({ id }) => id);
+  /** The link's own stay, and what the same app left behind on an earlier link that may not have closed yet. */
+  function staysReplacedBy(connection, runId) {
+    const isLeftover = (stay) =>
+      stay.sessionId === connection.sessionId &&
+      (stay.state === "cut" || (runId && stay.runId === runId));
+    return roster
+      .ofUser(connection.userId)
+      .filter(
+        (stay) => stay.id === visits.get(connection)?.id || isLeftover(stay),
+      );
+  }
 
   function leave(connection, runId) {
-    const endedIds = leftoversOf(connection, runId);
-    if (visits.has(connection)) endedIds.push(visits.get(connection).id);
-    publish({ endedIds });
+    publish({ ended: staysReplacedBy(connection, runId) });
+    forget(connection);
   }
 
   function enter(connection, place) {
-    const id = visits.get(connection)?.id ?? newId();
-    const visit = { ...place, id, state: "looking" };
+    const ended = staysReplacedBy(connection, place.runId);
+    const visit = { ...place, id: newId(), state: "looking" };
+    forget(connection);
     visits.set(connection, visit);
-    connectionsByStayId.set(id, connection);
-    publish({
-      stays: [stayOf(connection, visit)],
-      endedIds: leftoversOf(connection, place.runId).filter(
-        (other) => other !== id,
-      ),
-    });
+    connectionsByStayId.set(visit.id, connection);
+    publish({ stays: [stayOf(connection, visit)], ended });
   }
 
   /** Starts the last 30 seconds, or keeps those that have begun. */
@@ -65,32 +64,30 @@ export function createVisits({ bus, clock, access, replication, profiles }) {
       publish({ stays: [stayOf(connection, visit)] });
   }
 
-  const liveStays = (isWanted = () => true) =>
-    [...visits]
-      .filter(([connection, visit]) => isWanted(connection, visit))
-      .map(([connection, visit]) => stayOf(connection, visit))
-      .filter(({ until }) => until > clock.now());
-
-  const needsRenewal = ({ heardAt }, { id, state }) =>
-    state === "looking" && roster.get(id)?.until !== heardAt + PRESENCE_LAPSE;
+  /** Extends the stays of links that have shown life since they were last published. */
+  function renew() {
+    const isDue = ([{ heardAt }, { id, state }]) =>
+      state === "looking" && roster.get(id)?.until !== heardAt + PRESENCE_LAPSE;
+    const stays = [...visits]
+      .filter(isDue)
+      .map(([connection, visit]) => stayOf(connection, visit));
+    publish({ stays: stays.filter(({ until }) => until > clock.now()) });
+  }
 
   /** A stay from a newer version than this node knows may belong to someone who has only just joined. */
   function endStaysOfOutsiders({ groupId, access: groupAccess }) {
-    const endedIds = roster
+    const ended = roster
       .inGroup(groupId)
       .filter(({ accessVersion }) => accessVersion < groupAccess.version)
-      .filter(({ person }) => !groupAccess.shows(person.id))
-      .map(({ id }) => id);
-    publish({ endedIds });
+      .filter(({ person }) => !groupAccess.shows(person.id));
+    publish({ ended });
   }
 
   access.audience.events.on("access", endStaysOfOutsiders);
   replication.events.on("ended", (id) => forget(connectionsByStayId.get(id)));
-  replication.events.on("rollCall", () =>
-    replication.answerRollCall(liveStays()),
-  );
 
   return {
+    renew,
     groupIdOf: (connection) => visits.get(connection)?.groupId,
 
     set(connection, { groupId, channelId, background, runId }) {
@@ -119,8 +116,5 @@ export function createVisits({ bus, clock, access, replication, profiles }) {
       );
       forget(connection);
     },
-
-    /** Extends the stays of links that have shown life since they were last announced. */
-    renew: () => publish({ stays: liveStays(needsRenewal) }),
   };
 }

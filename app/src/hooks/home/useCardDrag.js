@@ -37,8 +37,8 @@ export function useCardDrag({ cards, grid, scroll, onLongPress }) {
       const range = rangeOf(cards, cards[from]);
       if (hold.hasStrayed)
         scroll.follow(fingerY.get(), {
-          canRise: corner.y > grid.pointOf(range.first).y,
-          canSink: corner.y < grid.pointOf(range.last).y,
+          canRise: corner.y > grid.pointOf(range.first).y - grid.cardHeight,
+          canSink: corner.y < grid.pointOf(range.last).y + grid.cardHeight,
         });
       return { from, to: grid.indexAt(corner, range) };
     }

@@ -13,7 +13,7 @@ function createHandling() {
     begin: () => void (endsAt = Infinity),
     end: () => void (endsAt = Date.now() + CLICK_DELAY),
     /** For the view that holds the cards. */
-    ref: (view) => holdStill(view, isOn),
+    ref: (view) => void (view && holdStill(view, isOn)),
   };
 }
 

@@ -1,2 +1,2 @@
 /** A phone's gesture handler already keeps the list from scrolling under a held card. */
-export const holdStill = () => () => {};
+export function holdStill() {}

@@ -15,8 +15,8 @@ let redis;
 before(async () => (redis = await startRedis()));
 after(() => redis.stop());
 
-async function open(t, redisUrl) {
-  const bus = await openBus({ config: { redisUrl }, clock, log });
+async function open(t, redisUrl, redisPrefix = "test:") {
+  const bus = await openBus({ config: { redisUrl, redisPrefix }, clock, log });
   t.after(() => bus.close());
   return bus;
 }
@@ -118,11 +118,14 @@ describe("between nodes", () => {
     from.publish("a", "lost");
     assert.deepEqual(own.heard, ["lost"]);
     await assert.rejects(from.leases.claim("room", LEASE));
+    await until(() => !from.isHealthy());
 
     await redis.start();
     await until(() => breaks.every(({ count }) => count > 0));
     await until(() => (from.publish("a", "again"), there.heard.length > 0));
     assert.equal(there.heard[0], "again");
+    assert.ok(from.isHealthy());
+    assert.equal(await from.countOthers("a"), 1);
   });
 
   test("a node that could not publish tells the nodes that never lost their link", async (t) => {
@@ -136,12 +139,17 @@ describe("between nodes", () => {
     await until(() => breaks.count > 0, "the break");
   });
 
-  test("installations on different Redis databases do not hear each other", async (t) => {
+  test("installations with their own Redis database or prefix do not hear each other", async (t) => {
     const [from, to] = await openPair(t);
-    const neighbour = await open(t, `${redis.url}/1`);
+    const neighbours = [
+      await open(t, `${redis.url}/1`),
+      await open(t, redis.url, "other:"),
+    ];
     const { heard } = await listen(to, "a");
-    neighbour.publish("a", "theirs");
-    await neighbour.leases.holderOf("a round trip");
+    for (const neighbour of neighbours) {
+      neighbour.publish("a", "theirs");
+      await neighbour.leases.holderOf("a round trip");
+    }
     from.publish("a", "ours");
     await until(() => heard.length > 0);
     assert.deepEqual(heard, ["ours"]);

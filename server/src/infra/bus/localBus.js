@@ -32,6 +32,8 @@ export function createLocalBus({ clock }) {
       return () => topics.off(topic, listener);
     },
 
+    countOthers: async () => 0,
+    isHealthy: () => true,
     onBreak() {},
 
     async close() {

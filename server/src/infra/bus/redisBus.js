@@ -11,7 +11,8 @@ const BREAK_TOPIC = "bus:break";
 /** A command fails when its link is down, and the break that follows makes up for it. */
 const leaveToBreak = () => {};
 
-export async function openRedisBus({ url, clock, log }) {
+export async function openRedisBus({ config, clock, log }) {
+  const { redisUrl: url, redisPrefix } = config;
   const outgoing = await openRedisLink(url, log);
   const incoming = await openRedisLink(url, log).catch((error) => {
     outgoing.close();
@@ -19,7 +20,7 @@ export async function openRedisBus({ url, clock, log }) {
   });
   const nodeId = newId();
   // Redis shares its channels among all its databases.
-  const prefix = `group-chat:${outgoing.link.options.db}:`;
+  const prefix = `${redisPrefix}${outgoing.link.options.db}:`;
   const topics = new EventEmitter().setMaxListeners(0);
   const subscriptions = new Map();
   const breakListeners = [];
@@ -75,6 +76,15 @@ export async function openRedisBus({ url, clock, log }) {
       send(topic, payload);
       topics.emit(topic, payload);
     },
+
+    countOthers: (topic) =>
+      outgoing.link.pubsub("NUMSUB", prefix + topic).then(
+        ([, count]) => Math.max(0, count - 1),
+        () => 0,
+      ),
+
+    isHealthy: () =>
+      [outgoing, incoming].every(({ link }) => link.status === "ready"),
 
     onBreak: (listener) => void breakListeners.push(listener),
 
