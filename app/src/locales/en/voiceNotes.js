@@ -1,1 +1,41 @@
-export default {};
+export default {
+  record: "Record a voice note",
+  recordHint: "Hold to record and let go to send, or tap to record hands-free.",
+  send: "Send voice note",
+  recorder: "Voice note recorder",
+  discard: "Delete recording",
+  pauseRecording: "Pause recording",
+  resumeRecording: "Resume recording",
+  review: "Stop and listen",
+  slideToCancel: "Slide to cancel",
+  phases: {
+    starting: "Opening the microphone",
+    recording: "Recording",
+    paused: "Paused",
+  },
+  nearlyOver: "The recording is about to reach its limit",
+  secondsLeft: (seconds) => `${seconds} s left`,
+  reachedLimit:
+    "A voice note can last 5 minutes. Yours is kept, ready to send.",
+  kept: "Your voice note is kept as a draft in its chat.",
+  tooShort: "That was too short to send. Speak for a moment longer.",
+  cannotRecord:
+    "The microphone could not be used. Check that one is connected and that no other app has it.",
+  lost: "The recording could not be saved. Please record it again.",
+
+  note: "Voice note",
+  you: "You",
+  play: "Play voice note",
+  pause: "Pause voice note",
+  unplayed: "Not played yet",
+  position: "Position in the voice note",
+  positionOf: (position, length) => `${position} of ${length}`,
+  speed: (speed) => `${speed}×`,
+  changeSpeed: (speed) => `Playback speed, ${speed}×`,
+  player: "Voice note player",
+  showInChat: (name) => `${name}, show the voice note in its chat`,
+  closePlayer: "Close the player",
+  busyRecording: "Pause or finish your recording first.",
+  cannotPlay:
+    "That voice note could not be played. Check your connection and try again.",
+};

@@ -1,0 +1,19 @@
+import Glyph from "@/components/ui/Glyph";
+import RoundButton from "@/components/ui/RoundButton";
+import { strings } from "@/locales";
+
+const PlayButton = ({ isPlaying, color, ...props }) => (
+  <RoundButton
+    label={isPlaying ? strings.voiceNotes.pause : strings.voiceNotes.play}
+    {...props}
+  >
+    <Glyph
+      name={isPlaying ? "pause" : "play"}
+      color={color}
+      // A triangle looks centred only when it sits a little to the right.
+      style={!isPlaying && { marginLeft: 3 }}
+    />
+  </RoundButton>
+);
+
+export default PlayButton;

@@ -1,0 +1,24 @@
+import { AudioModule } from "expo-audio";
+import { recorderOptions } from "./recorderOptions";
+
+/**
+ * When a microphone is unplugged the browser stops by itself. expo-audio then misses the sound, and
+ * its `stop` never ends, so this one listens for the sound from the start.
+ */
+class Recorder extends AudioModule.AudioRecorderWeb {
+  async prepareToRecordAsync() {
+    await super.prepareToRecordAsync();
+    this.sound = new Promise((resolve) =>
+      this.mediaRecorder.addEventListener("dataavailable", resolve),
+    );
+  }
+
+  async stop() {
+    this.mediaRecorder.stop();
+    this.uri = URL.createObjectURL((await this.sound).data);
+  }
+
+  release() {}
+}
+
+export const createRecorder = () => new Recorder(recorderOptions("web"));
