@@ -30,7 +30,7 @@ export function createIcons({
       const icon = await converter.toIcon(source, scratch, SHAPES[place.role]);
       return storage.add(userId, { ...icon, ...place });
     });
-    await removal.removeUpload(userId, mediaId);
+    await removal.removeUploads([mediaId]);
     return toRecord(row);
   }
 

@@ -2,6 +2,7 @@
 import { DAY, MINUTE } from "#protocol/limits";
 import { UNATTACHED_LIFE } from "#protocol/media";
 import { inChunks } from "../infra/collections.js";
+import { notFound } from "../infra/errors.js";
 import * as queries from "./queries.js";
 
 export function createRemoval({ db, files, clock, jobs, storage }) {
@@ -32,8 +33,16 @@ export function createRemoval({ db, files, clock, jobs, storage }) {
     removeAllOf: removeOwn(["upload", "attachment", "avatar"]),
     removeAvatarOf: removeOwn(["upload", "avatar"]),
 
-    removeUpload: (ownerId, id) =>
-      removeWhere((eb) => eb.and({ id, ownerId, role: "upload" })),
+    removeUploads: (ids) =>
+      removeWhere((eb) => eb("id", "in", ids).and("role", "=", "upload")),
+
+    async withdraw(ownerId, id) {
+      const rows = await queries.discard(db, (eb) =>
+        eb.and({ id, ownerId, role: "upload" }),
+      );
+      if (rows.length === 0) throw notFound();
+      await erase(rows);
+    },
 
     /** Ids are in time order, so of two avatars set at once the later one stays. */
     removeAvatarsBefore: (ownerId, id) =>

@@ -57,8 +57,7 @@ export async function addRoutes({ http, uploads, library, icons, removal }) {
     url: "/media/:mediaId",
     summary: "Remove an upload of mine that no message has taken",
     params: ofMedia,
-    handle: ({ userId, params }) =>
-      removal.removeUpload(userId, params.mediaId),
+    handle: ({ userId, params }) => removal.withdraw(userId, params.mediaId),
   });
 
   http.route({
