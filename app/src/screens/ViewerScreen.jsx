@@ -2,15 +2,17 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useReducedMotion } from "react-native-reanimated";
 import Viewer from "@/components/features/media/viewer/Viewer";
 import { ThemeProvider } from "@/context/theme";
+import { useEntrance } from "@/hooks/media/useEntrance";
 import { strings } from "@/locales";
 
 /** A route, so that Back closes it; and a modal, so that it covers both panes of a wide window. */
 const ViewerScreen = ({ navigation, route }) => {
   const { groupId, channelId, mediaId } = route.params;
-  const close = () => navigation.isFocused() && navigation.goBack();
+  const { openness, leave } = useEntrance(
+    () => navigation.isFocused() && navigation.goBack(),
+  );
 
   return (
     <Modal
@@ -18,9 +20,8 @@ const ViewerScreen = ({ navigation, route }) => {
       statusBarTranslucent
       navigationBarTranslucent
       visible={useIsFocused()}
-      animationType={useReducedMotion() ? "none" : "fade"}
       aria-label={strings.media.viewer.title}
-      onRequestClose={close}
+      onRequestClose={leave}
     >
       <GestureHandlerRootView>
         <ThemeProvider name="dark">
@@ -32,7 +33,8 @@ const ViewerScreen = ({ navigation, route }) => {
             onShowInChat={(messageId) =>
               navigation.popTo("Chat", { groupId, channelId, messageId })
             }
-            onClose={close}
+            openness={openness}
+            onClose={leave}
           />
         </ThemeProvider>
       </GestureHandlerRootView>

@@ -11,9 +11,6 @@ jest.mock("expo-file-system", () => {
     parts.map((part) => (part.uri ?? part).replace(/\/$/, "")).join("/");
 
   class Directory {
-    static pickDirectoryAsync = jest.fn(
-      async () => new Directory("file:///chosen"),
-    );
     constructor(...parts) {
       this.uri = `${join(parts)}/`;
     }
@@ -93,6 +90,11 @@ jest.mock("expo-image-picker", () => {
   };
 });
 
+jest.mock("expo-media-library", () => ({
+  Asset: { create: jest.fn(async () => ({})) },
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+
 // What it saves is a description of what it was asked to do.
 jest.mock("expo-image-manipulator", () => {
   const { File, Paths } = require("expo-file-system");
@@ -116,10 +118,7 @@ jest.mock("expo-image-manipulator", () => {
     return context;
   }
 
-  return {
-    ImageManipulator: { manipulate },
-    SaveFormat: { JPEG: "jpeg", PNG: "png" },
-  };
+  return { ImageManipulator: { manipulate } };
 });
 
 jest.mock("expo-video", () => {

@@ -32,6 +32,7 @@ export default {
   dropHere: "Drop photos, videos or GIFs to attach them",
 
   uploading: "Uploading",
+  uploaded: (bytes, total) => `${megabytes(bytes)} of ${megabytes(total)}`,
   cancelUpload: "Cancel upload",
   cancelled: "Upload cancelled.",
   sendTextAlone: "Send the text",
@@ -67,12 +68,13 @@ export default {
     previous: "Previous",
     next: "Next",
     save: "Save",
-    saved: "Saved.",
+    saved: "Saved to your gallery.",
+    mayNotSave:
+      "To save this, allow the app to add photos in your phone's settings.",
     share: "Share",
     showInChat: "Show in chat",
     couldNotFetch: "The file could not be fetched. Check your connection.",
-    couldNotLoad:
-      "This did not load. Check your connection, and open it again.",
+    couldNotLoad: "This did not load. Check your connection.",
     play: "Play",
     pause: "Pause",
     mute: "Mute",

@@ -1,9 +1,12 @@
 /** Takes an attachment out of the app. */
-import { Directory, File, Paths } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
+import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
 import { strings } from "@/locales";
 import { fileNameOf } from "./fileName";
 import { mediaSource } from "./source";
+
+const WRITE_ONLY = true;
 
 async function download(item) {
   const { uri, headers } = mediaSource(item.url);
@@ -22,11 +25,12 @@ export async function shareAttachment(item) {
   await shareAsync((await download(item)).uri, { mimeType: item.mime });
 }
 
-/** Resolves to whether the person should be told that it is done. */
+/** Into the phone's gallery. Resolves to whether the person should be told that it is done. */
 export async function saveAttachment(item) {
-  // The picker rejects when the person backs out.
-  const folder = await Directory.pickDirectoryAsync().catch(() => null);
-  if (!folder) return false;
-  await (await download(item)).copy(folder, { overwrite: true });
+  const { granted } = await requestPermissionsAsync(WRITE_ONLY, []);
+  if (!granted) throw new Error(strings.media.viewer.mayNotSave);
+  const file = await download(item);
+  await Asset.create(file.uri);
+  file.delete();
   return true;
 }

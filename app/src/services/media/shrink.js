@@ -1,6 +1,6 @@
 /** Makes a large photo small before it travels. */
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { MAX_IMAGE_EDGE } from "#protocol/media";
+import { resize } from "./resize";
 
 const QUALITY = 0.9;
 
@@ -9,16 +9,15 @@ const MOST_PIXELS = 51_000_000;
 
 const OPAQUE = ["image/jpeg", "image/heic"];
 
-async function resize({ uri, mime, width, height }) {
-  const format = OPAQUE.includes(mime) ? SaveFormat.JPEG : SaveFormat.PNG;
-  const context = ImageManipulator.manipulate(uri).resize(
-    width > height ? { width: MAX_IMAGE_EDGE } : { height: MAX_IMAGE_EDGE },
-  );
-  const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format, compress: QUALITY });
-  context.release();
-  image.release();
-  return { uri: saved.uri, mime: `image/${format}` };
+async function makeSmaller({ uri, mime, width, height }) {
+  const format = OPAQUE.includes(mime) ? "jpeg" : "png";
+  const scaled = (edge) =>
+    Math.ceil((edge * MAX_IMAGE_EDGE) / Math.max(width, height));
+  const size = { width: scaled(width), height: scaled(height) };
+  return {
+    uri: await resize(uri, size, { format, quality: QUALITY }),
+    mime: `image/${format}`,
+  };
 }
 
 let turn = Promise.resolve();
@@ -31,6 +30,6 @@ export async function shrink(file) {
     Math.max(width, height) > MAX_IMAGE_EDGE &&
     width * height <= MOST_PIXELS;
   if (!isWorthIt) return null;
-  turn = turn.then(() => resize(file)).catch(() => null);
+  turn = turn.then(() => makeSmaller(file)).catch(() => null);
   return turn;
 }

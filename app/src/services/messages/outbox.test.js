@@ -85,7 +85,7 @@ it("shrinks a large photo, streams it from disk, and leaves no copy behind", asy
   expect(uploads[0]).toMatchObject({
     fieldName: "file",
     type: "image/jpeg",
-    content: '{"format":"jpeg","height":2048}',
+    content: '{"format":"jpeg","width":1536,"height":2048}',
   });
 
   await uploads[0].finish();
@@ -103,7 +103,7 @@ it("keeps a large PNG a PNG, and sends a large GIF untouched", async () => {
   ]);
   await uploads[0].finish();
   expect(uploads.map(({ content }) => content)).toEqual([
-    '{"format":"png","width":2048}',
+    '{"format":"png","width":2048,"height":683}',
     expect.stringMatching(/^GIF89awave/),
   ]);
 });

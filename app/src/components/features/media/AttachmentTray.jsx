@@ -75,7 +75,6 @@ const stylesFor = ({ colors, radius, size, space }) => ({
     alignItems: "flex-end",
     padding: space.tiny,
     borderRadius: radius.card - space.small,
-    outlineOffset: -2,
   },
   cross: {
     padding: 4,

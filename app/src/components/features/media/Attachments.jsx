@@ -1,10 +1,26 @@
-import { picturesOf } from "@/services/media/albums";
+import { StyleSheet, View } from "react-native";
+import VoiceNote from "@/components/features/voiceNotes/VoiceNote";
+import { attachmentsOf, picturesOf } from "@/services/media/albums";
 import Album from "./Album";
+import UploadControl from "./UploadControl";
 
-/** Everything attached to a stored or queued message. */
-const Attachments = ({ message, onLongPress }) =>
-  picturesOf(message).length > 0 && (
-    <Album message={message} onLongPress={onLongPress} />
-  );
+/** Everything attached to a stored or queued message. `tint` is the group's colours on my own. */
+const Attachments = ({ message, tint, onLongPress }) => (
+  <>
+    {picturesOf(message).length > 0 && (
+      <Album message={message} onLongPress={onLongPress} />
+    )}
+    {attachmentsOf(message)
+      .filter(({ type }) => type === "audio")
+      .map((note, index) => (
+        <View key={index}>
+          <VoiceNote attachment={note} message={message} tint={tint} />
+          <UploadControl message={message} file={note} style={styles.atEnd} />
+        </View>
+      ))}
+  </>
+);
+
+const styles = StyleSheet.create({ atEnd: { position: "absolute", end: 0 } });
 
 export default Attachments;

@@ -7,7 +7,6 @@ import ActionButton from "@/components/ui/ActionButton";
 import Label from "@/components/ui/Label";
 import Notice from "@/components/ui/Notice";
 import Pending from "@/components/ui/Pending";
-import Touchable from "@/components/ui/Touchable";
 import { useHeaderInset } from "@/context/page";
 import { useStyles } from "@/context/theme";
 import { useIsWide } from "@/context/windowSize";
@@ -15,8 +14,7 @@ import { strings } from "@/locales";
 import { formatDateTime } from "@/locales/dates";
 import { galleryQuery } from "@/services/media/gallery";
 import { space } from "@/theme/tokens";
-import CornerTag from "./CornerTag";
-import Picture from "./Picture";
+import Tile from "./Tile";
 
 const { grid, one } = strings.media;
 
@@ -65,14 +63,13 @@ const MediaGrid = ({ channelId, onOpen, onLeave }) => {
 
   const renderCell = (item, column) => (
     <View key={column} style={[styles.cell, { width: `${100 / columns}%` }]}>
-      <Touchable
+      <Tile
+        isPlain
+        item={item}
         label={`${one[item.type]}, ${formatDateTime(item.sentAt)}`}
         onPress={() => onOpen(item.id)}
-        style={styles.square}
-      >
-        <Picture item={item} />
-        <CornerTag item={item} />
-      </Touchable>
+        style={styles.rounded}
+      />
     </View>
   );
 
@@ -106,15 +103,11 @@ const MediaGrid = ({ channelId, onOpen, onLeave }) => {
   );
 };
 
-const stylesFor = ({ colors, radius }) => ({
+const stylesFor = ({ radius }) => ({
   month: { paddingHorizontal: space.medium, paddingVertical: space.small },
   row: { flexDirection: "row", paddingHorizontal: space.small - 2 },
-  cell: { padding: 2 },
-  square: {
-    aspectRatio: 1,
-    borderRadius: radius.nested,
-    backgroundColor: colors.inset,
-  },
+  cell: { aspectRatio: 1, padding: 2 },
+  rounded: { borderRadius: radius.nested },
 });
 
 export default MediaGrid;

@@ -1,29 +1,42 @@
 import { Image } from "expo-image";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useRetryWhenBack } from "@/hooks/media/useRetryWhenBack";
 import { mediaSource } from "@/services/media/source";
 import { duration } from "@/theme/tokens";
+
+function urlOf({ type, url, thumbnailUrl }, isFull) {
+  if (type === "video") return thumbnailUrl;
+  return isFull ? url : (thumbnailUrl ?? url);
+}
 
 /**
  * Fills its parent with an attachment's still, or with the whole file if `isFull`. What it shows stays
  * until the next has loaded, as long as `slot` is the same: so a queued photo becomes the stored one unseen.
  */
-const Picture = ({ item, isFull, slot = item.id, ...props }) => {
-  const hasStill = Boolean(item.thumbnailUrl);
-  const url =
-    item.type === "video" || (hasStill && !isFull)
-      ? item.thumbnailUrl
-      : item.url;
+const Picture = ({ item, isFull, slot = item.id, onError, ...props }) => {
+  const { attempt, fail } = useRetryWhenBack();
+  // Only a blur is worth fading from.
+  const [beganBlurred] = useState(Boolean(item.placeholder) && !isFull);
+  const url = urlOf(item, isFull);
+
+  const handleError = () => {
+    fail();
+    onError?.();
+  };
 
   return (
     <Image
+      key={attempt}
       testID="picture"
       alt=""
       source={url ? mediaSource(url) : null}
       placeholder={item.placeholder ? { thumbhash: item.placeholder } : null}
       placeholderContentFit="cover"
       recyclingKey={slot}
-      transition={duration.quick}
+      transition={beganBlurred && !isFull ? duration.quick : 0}
       draggable={false}
+      onError={handleError}
       style={styles.picture}
       {...props}
     />
@@ -34,4 +47,4 @@ const styles = StyleSheet.create({
   picture: { position: "absolute", inset: 0, pointerEvents: "none" },
 });
 
-export default Picture;
+export default memo(Picture);

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { useStyles } from "@/context/theme";
 import { strings } from "@/locales";
 
-const SIZE = 39;
+const SIZE = 40;
 
 /** An upload that has not begun still shows where the ring will run. */
 const LEAST = 0.04;

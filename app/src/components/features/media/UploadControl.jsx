@@ -1,10 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import Label from "@/components/ui/Label";
 import RoundButton from "@/components/ui/RoundButton";
 import { strings } from "@/locales";
 import { cancelFile, queueMessage } from "@/services/messages/outbox";
 import { showToast } from "@/services/toast";
 import { uploadProgressStore } from "@/store/outbox";
+import { radius, space } from "@/theme/tokens";
 import { OVER_PICTURE } from "./overPicture";
 import ProgressRing from "./ProgressRing";
 
@@ -33,6 +35,16 @@ const UploadControl = ({ message, file, style }) => {
         style={styles.disc}
       />
       {message.status === "sending" && <ProgressRing progress={progress} />}
+      {progress > 0 && file.type === "video" && (
+        <Label
+          size="tiny"
+          weight="semibold"
+          tone="onScrim"
+          style={styles.amount}
+        >
+          {strings.media.uploaded(progress * file.sizeBytes, file.sizeBytes)}
+        </Label>
+      )}
     </View>
   );
 };
@@ -44,6 +56,14 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   disc: { backgroundColor: OVER_PICTURE },
+  amount: {
+    position: "absolute",
+    bottom: space.tiny,
+    start: space.tiny,
+    paddingHorizontal: space.tiny,
+    borderRadius: radius.nested,
+    backgroundColor: OVER_PICTURE,
+  },
 });
 
 export default UploadControl;

@@ -12,7 +12,7 @@ const NOTES = { processing, failed: conversionFailed };
 
 /** One picture in the viewer. Its still, which the chat has already loaded, shows until the whole is there. */
 const Slide = ({ item, size, zoom: { scale, x, y }, isCurrent, player }) => {
-  const [hasFailed, setHasFailed] = useState(false);
+  const [whole, setWhole] = useState("loading");
   const isReady = item.state === "ready";
   // A neighbouring photo loads ahead; a GIF moves only when it is on show.
   const isWhole = item.type === "image" || (item.type === "gif" && isCurrent);
@@ -33,7 +33,9 @@ const Slide = ({ item, size, zoom: { scale, x, y }, isCurrent, player }) => {
         aria-label={one[item.type]}
         style={[styles.frame, size, zoomed]}
       >
-        <Picture item={item} transition={0} />
+        {!(isWhole && whole === "loaded") && (
+          <Picture item={item} transition={0} />
+        )}
         {isReady && isWhole && (
           <Picture
             isFull
@@ -42,14 +44,14 @@ const Slide = ({ item, size, zoom: { scale, x, y }, isCurrent, player }) => {
             // Otherwise a phone decodes only the pixels of the screen, and zooming shows no more.
             allowDownscaling={false}
             loading="eager"
-            onLoad={() => setHasFailed(false)}
-            onError={() => setHasFailed(true)}
+            onDisplay={() => setWhole("loaded")}
+            onError={() => setWhole("failed")}
           />
         )}
         {player && <VideoSurface player={player} />}
       </Animated.View>
       <SlideNote
-        words={NOTES[item.state] ?? (hasFailed && viewer.couldNotLoad)}
+        words={NOTES[item.state] ?? (whole === "failed" && viewer.couldNotLoad)}
         isBusy={item.state === "processing"}
       />
     </>

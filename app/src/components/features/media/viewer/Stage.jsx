@@ -9,6 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useIsWide } from "@/context/windowSize";
 import { useKeys, useWheelZoom } from "@/hooks/media/useDeskControls";
+import { useStageStyles } from "@/hooks/media/useStageStyles";
 import { useViewerGestures } from "@/hooks/media/useViewerGestures";
 import { useZoom } from "@/hooks/media/useZoom";
 import { mediaSource } from "@/services/media/source";
@@ -18,9 +19,6 @@ import Slide from "./Slide";
 import ViewerBars from "./ViewerBars";
 
 const KEY_ZOOM = 1.5;
-
-/** Pulled this far, the picture has left no darkness behind it. */
-const FADE_DISTANCE = 400;
 
 /** A small picture grows to fill the screen, but not until it is a blur. */
 const MOST_ENLARGEMENT = 2;
@@ -35,7 +33,15 @@ function fit({ width, height }, stage) {
 }
 
 /** The picture on show with its neighbours to either side, and all that moves them. */
-const Stage = ({ items, index, page, onTurn, onShowInChat, onClose }) => {
+const Stage = ({
+  items,
+  index,
+  page,
+  openness,
+  onTurn,
+  onShowInChat,
+  onClose,
+}) => {
   const item = items[index];
   const isWide = useIsWide();
   const [stage, setStage] = useState(useWindowDimensions());
@@ -88,14 +94,15 @@ const Stage = ({ items, index, page, onTurn, onShowInChat, onClose }) => {
   });
 
   const sliding = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: -strip.get() * pageWidth },
-      { translateY: pull.get() },
-    ],
+    transform: [{ translateX: -strip.get() * pageWidth }],
   }));
-  const fading = useAnimatedStyle(() => ({
-    opacity: Math.max(0, 1 - Math.abs(pull.get()) / FADE_DISTANCE),
-  }));
+  const { arriving, fading } = useStageStyles({
+    id: item.id,
+    stage,
+    picture,
+    openness,
+    pull,
+  });
 
   const renderSlide = (step) => {
     const shown = items[index + step];
@@ -127,13 +134,16 @@ const Stage = ({ items, index, page, onTurn, onShowInChat, onClose }) => {
       <Animated.View style={[styles.darkness, fading]} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.stage}>
-          <Animated.View style={[styles.strip, sliding]}>
-            {[-1, 0, 1].map(renderSlide)}
+          <Animated.View style={[styles.stage, arriving]}>
+            <Animated.View style={[styles.strip, sliding]}>
+              {[-1, 0, 1].map(renderSlide)}
+            </Animated.View>
           </Animated.View>
         </View>
       </GestureDetector>
       {hasBars && (
-        <Animated.View style={[styles.bars, fading]}>
+        // As a style, "box-none" is lost on an animated view in a browser.
+        <Animated.View pointerEvents="box-none" style={[styles.bars, fading]}>
           <ViewerBars
             item={item}
             album={items.filter((other) => other.messageId === item.messageId)}
@@ -163,7 +173,6 @@ const styles = StyleSheet.create({
   bars: {
     ...StyleSheet.absoluteFill,
     justifyContent: "space-between",
-    pointerEvents: "box-none",
   },
 });
 

@@ -3,6 +3,8 @@ import { VideoView } from "expo-video";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { strings } from "@/locales";
+import { pauseNote } from "@/services/voiceNotes/playback";
+import { voiceStore } from "@/store/voice";
 import SlideNote from "./SlideNote";
 
 /** A video that starts as it comes on show. Its controls are in the viewer's bars, clear of the gestures. */
@@ -11,7 +13,12 @@ const VideoSurface = ({ player }) => {
     status: player.status,
   });
 
-  useEffect(() => void player.play(), [player]);
+  useEffect(() => {
+    // Taking the phone's sound for itself would cut off a voice room.
+    if (voiceStore.getState().groupId) player.audioMixingMode = "mixWithOthers";
+    pauseNote();
+    player.play();
+  }, [player]);
 
   return (
     <>

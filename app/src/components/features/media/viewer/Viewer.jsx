@@ -9,7 +9,7 @@ import { BEHIND_PICTURE } from "../overPicture";
 import Stage from "./Stage";
 
 /** A channel's pictures one at a time, beginning with `firstId`. */
-const Viewer = ({ channelId, firstId, onTurn, onShowInChat, onClose }) => {
+const Viewer = ({ channelId, firstId, onTurn, onClose, ...stage }) => {
   // Pages are counted from the first one shown, so that loading older pictures moves nothing.
   const [{ id, page }, setShown] = useState({ id: firstId, page: 0 });
   const { items, index, isGone, gallery } = useViewerItems(channelId, id);
@@ -28,8 +28,8 @@ const Viewer = ({ channelId, firstId, onTurn, onShowInChat, onClose }) => {
         index={index}
         page={page}
         onTurn={turn}
-        onShowInChat={onShowInChat}
         onClose={onClose}
+        {...stage}
       />
     );
 

@@ -17,7 +17,7 @@ import { OVER_PICTURE } from "../overPicture";
 import ExportButton from "./ExportButton";
 import VideoControls from "./VideoControls";
 
-const { nth, one, viewer } = strings.media;
+const { nth, viewer } = strings.media;
 
 const TURNS = ["previous", "next"].map((name) => ({
   name,
@@ -77,7 +77,7 @@ const ViewerBars = ({
             style={styles.titles}
           >
             <Label weight="bold" numberOfLines={1}>
-              {item.author?.displayName ?? one[item.type]}
+              {item.author.displayName}
             </Label>
             <Label size="tiny" numberOfLines={1}>
               {album.length > 1 && `${place} · `}
