@@ -6,5 +6,6 @@ import "./messages/sync";
 import "./presence/sync";
 import "./media/sync";
 import "./voice/sync";
+import "./voiceNotes/sync";
 import "./phone/sync";
 import "./notifications/sync";
