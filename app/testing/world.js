@@ -54,7 +54,11 @@ export function createWorld() {
         groupId,
         channelId: channel.id,
         kind: "user",
+        text: "",
+        parentId: null,
+        parent: null,
         mentions: [],
+        mentioned: [],
         reactions: {},
       },
       ...{
@@ -84,6 +88,7 @@ export function createWorld() {
     "DELETE /auth/session": () => "",
     "GET /me": () => me,
     "GET /groups": () => ({ items: [card] }),
+    [`GET /groups/${groupId}/emoji`]: () => ({ items: [] }),
     [`GET /channels/${channel.id}/messages`]: () => page(messages),
     [`GET /channels/${channel.id}/changes`]: ({ params }) =>
       page(messages.slice(params.since)),

@@ -60,11 +60,17 @@ export const pageQuery = z
     before: id.optional(),
     after: id.optional(),
     around: id.optional(),
+    at: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .optional()
+      .describe("Like `around`, by position"),
   })
   .refine(
-    ({ before, after, around }) =>
-      [before, after, around].filter(Boolean).length <= 1,
-    "Give only one of before, after and around.",
+    ({ before, after, around, at }) =>
+      [before, after, around, at].filter(Boolean).length <= 1,
+    "Give only one of before, after, around and at.",
   );
 
 export const changesQuery = z.object({

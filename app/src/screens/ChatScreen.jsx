@@ -1,13 +1,12 @@
-import { StyleSheet } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import WithCard from "@/components/features/groups/WithCard";
-import Composer from "@/components/features/messages/Composer";
-import Conversation from "@/components/features/messages/Conversation";
+import MediaGridButton from "@/components/features/media/MediaGridButton";
+import Chat from "@/components/features/messages/Chat";
+import HereFaces from "@/components/features/presence/HereFaces";
 import MissingPage from "@/components/layout/MissingPage";
 import Page from "@/components/layout/Page";
 
 const ChatScreen = ({ route }) => {
-  const { groupId, channelId } = route.params;
+  const { groupId, channelId, messageId } = route.params;
 
   return (
     <WithCard groupId={groupId}>
@@ -21,22 +20,24 @@ const ChatScreen = ({ route }) => {
             title={`#${channel.name}`}
             subtitle={`${card.emoji} ${card.name}`}
             up={["Group", { groupId }]}
+            right={
+              <>
+                <HereFaces groupId={groupId} />
+                <MediaGridButton groupId={groupId} channelId={channelId} />
+              </>
+            }
           >
-            <KeyboardAvoidingView
+            <Chat
               key={channelId}
-              behavior="padding"
-              style={styles.chat}
-            >
-              <Conversation card={card} channelId={channelId} />
-              <Composer channel={channel} />
-            </KeyboardAvoidingView>
+              card={card}
+              channel={channel}
+              messageId={messageId}
+            />
           </Page>
         );
       }}
     </WithCard>
   );
 };
-
-const styles = StyleSheet.create({ chat: { flex: 1 } });
 
 export default ChatScreen;

@@ -5,10 +5,10 @@ import { notFound } from "../infra/errors.js";
 import * as queries from "./queries.js";
 
 /** Positions have no gaps, so every page is a range of them. */
-function rangeOf({ limit, before, after, around }, anchor, head) {
+function rangeOf({ limit, before, after }, anchor, head) {
   if (before) return [anchor - limit, anchor - 1];
   if (after) return [anchor + 1, anchor + limit];
-  const last = around
+  const last = anchor
     ? Math.min(head, Math.max(limit, anchor + Math.floor(limit / 2)))
     : head;
   return [last - limit + 1, last];
@@ -65,7 +65,7 @@ export function createHistory({ db, access, present }) {
       const anchorId = query.before ?? query.after ?? query.around;
       const [first, last] = rangeOf(
         query,
-        anchorId && (await positionOf(channelId, anchorId)),
+        anchorId ? await positionOf(channelId, anchorId) : query.at,
         head.position,
       );
       const rows = await queries.listBetween(

@@ -30,7 +30,7 @@ export async function setUp(parts) {
   events.on("sent", ({ authorId, channelId }) =>
     typing.stop(authorId, channelId),
   );
-  parts.media.events?.on("settled", (messageId) =>
+  parts.media.events.on("settled", (messageId) =>
     revising
       .renew(messageId)
       .catch((error) =>

@@ -39,7 +39,7 @@ export function createRevising({ db, clock, media, revise }) {
       };
     });
     // Also on a repeat, which then finishes a deletion that a crash cut short.
-    await media.removeOf?.([messageId]);
+    await media.removeOf([messageId]);
     return message;
   }
 

@@ -1,44 +1,48 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { useMyId } from "@/hooks/accounts/useSession";
-import { historyQuery, loadOlder } from "@/services/messages/history";
+import { quoteOf } from "#protocol/messages";
+import { useSession } from "@/hooks/accounts/useSession";
 import { outboxStore } from "@/store/outbox";
 
-/** A channel's stored messages followed by my queued ones, which keep their client id once stored. */
-export function useChatRows(channelId) {
-  const myId = useMyId();
-  const history = useQuery(historyQuery(channelId));
+export const rowKeyOf = ({ authorId, clientId }) => authorId + clientId;
+
+/** A queued entry in the shape of a stored message, less its id and position. */
+function asMessage({ fields, ...entry }, author, stored) {
+  const { text = "", parentId, mentioned = [] } = fields;
+  const original = parentId && stored.find(({ id }) => id === parentId);
+  return {
+    kind: "user",
+    authorId: author.id,
+    author,
+    text,
+    mentions: [],
+    mentioned,
+    reactions: {},
+    parent: original ? quoteOf(original) : null,
+    ...entry,
+  };
+}
+
+/** A run's messages, followed by my queued ones when it reaches the present. They keep their key once stored. */
+export function useChatRows(channelId, run) {
+  const me = useSession(({ profile }) => profile);
   const queued = useStore(
     outboxStore,
     useShallow(({ entries }) =>
       entries.filter((entry) => entry.channelId === channelId),
     ),
   );
-  const older = useMutation({
-    mutationFn: () => loadOlder(channelId),
-    meta: { isQuiet: true },
-  });
-  const stored = history.data?.items;
+  const { items, hasNewer } = run ?? {};
 
-  const rows = useMemo(() => {
-    const storedIds = new Set(stored?.map(({ clientId }) => clientId));
-    const waiting = queued.filter(({ clientId }) => !storedIds.has(clientId));
+  return useMemo(() => {
+    const stored = items ?? [];
+    if (hasNewer || queued.length === 0 || !me) return stored;
+    const storedKeys = new Set(stored.map(rowKeyOf));
+    const waiting = queued.map((entry) => asMessage(entry, me, stored));
     return [
-      ...(stored ?? []),
-      ...waiting.map(({ fields, ...entry }) => ({
-        ...entry,
-        ...fields,
-        authorId: myId,
-      })),
+      ...stored,
+      ...waiting.filter((row) => !storedKeys.has(rowKeyOf(row))),
     ];
-  }, [stored, queued, myId]);
-
-  return {
-    history,
-    rows,
-    loadOlder: () =>
-      history.data?.hasOlder && !older.isPending && older.mutate(),
-  };
+  }, [items, hasNewer, queued, me]);
 }

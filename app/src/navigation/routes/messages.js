@@ -5,4 +5,8 @@ export default {
     path: "g/:groupId/c/:channelId",
     component: onDemand(() => import("@/screens/ChatScreen")),
   },
+  GroupEmoji: {
+    path: "g/:groupId/emoji",
+    component: onDemand(() => import("@/screens/GroupEmojiScreen")),
+  },
 };

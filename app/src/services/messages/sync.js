@@ -1,5 +1,9 @@
 import { MAX_RESUME_CURSORS } from "#protocol/limits";
+import { refreshCards } from "../groups/cards";
 import { socket } from "../socket/socket";
+import { refreshCustomEmoji } from "./customEmoji";
+import { confirmDelivery, fetchUnread } from "./delivery";
+import { followOriginal } from "./drafts";
 import {
   cachedChannelIds,
   catchUp,
@@ -8,7 +12,10 @@ import {
   receiveMessage,
 } from "./history";
 import { markFailed, removeFromOutbox, resendOutbox } from "./outbox";
-import { applyReadMark, countMessage } from "./unread";
+import { renamePeople } from "./people";
+import { advanceTicks } from "./ticks";
+import { showTypists } from "./typing";
+import { applyReadMark, countDeletion, countMessage } from "./unread";
 
 function resume() {
   const cursors = cachedChannelIds().map((channelId) => {
@@ -25,6 +32,8 @@ function resume() {
 socket.on("ready", () => {
   resume();
   resendOutbox();
+  refreshCustomEmoji();
+  refreshCards().then(fetchUnread);
 });
 
 // A change of access may have taken channels away, and their messages must go with them.
@@ -33,20 +42,41 @@ socket.on("group.removed", resume);
 
 socket.on("channel.heads", ({ heads, goneIds }) => {
   goneIds.forEach(forgetHistory);
-  for (const { channelId, revision } of heads) catchUp(channelId, revision);
+  for (const { channelId, revision } of heads)
+    catchUp(channelId, revision).then(() => confirmDelivery(channelId));
 });
 
 socket.on("message.new", ({ message }) => {
-  receiveMessage(message);
+  receiveMessage(message, { isNew: true }).then(() =>
+    confirmDelivery(message.channelId),
+  );
   countMessage(message);
 });
 
-socket.on("message.status", async ({ status, clientId, channelId, error }) => {
-  if (!clientId) return;
-  if (status === "failed") return markFailed(clientId, error);
-  // The queued copy stays on screen until the stored one can take its place.
-  await catchUp(channelId);
-  removeFromOutbox(clientId);
+socket.on("message.updated", async ({ message }) => {
+  followOriginal(message);
+  await receiveMessage(message);
+  if (message.deletedAt) countDeletion(message);
 });
 
+socket.on("message.status", async (event) => {
+  const { status, clientId, channelId, position, error } = event;
+  if (status === "delivered")
+    advanceTicks(channelId, { deliveredPosition: position });
+  else if (status === "read")
+    advanceTicks(channelId, { readPosition: position });
+  else if (status === "failed") markFailed(clientId, error);
+  else {
+    // The queued copy stays on screen until the stored one can take its place.
+    await catchUp(channelId);
+    removeFromOutbox(clientId);
+  }
+});
+
+socket.on("message.readers", ({ channelId, readCounts }) =>
+  advanceTicks(channelId, { readCounts }),
+);
 socket.on("read.updated", applyReadMark);
+socket.on("typing", showTypists);
+socket.on("emoji.updated", ({ groupId }) => refreshCustomEmoji(groupId));
+socket.on("person.updated", ({ person }) => renamePeople([person]));

@@ -1,34 +1,81 @@
 /** Keeps the cards' unread counts right between fetches. */
 import { UNREAD_CAP } from "#protocol/limits";
 import { myId } from "@/store/session";
-import { refreshCards, updateChannel } from "../groups/cards";
+import { getCards, refreshCards, updateChannel } from "../groups/cards";
 import { socket } from "../socket/socket";
+import { getHistory } from "./history";
 
-export const countMessage = ({ groupId, channelId, position, authorId }) =>
-  updateChannel(groupId, channelId, ({ lastPosition, unreadCount }) => {
-    if (position <= lastPosition) return {};
+export const isUnread = (message, readPosition) =>
+  message.position > readPosition &&
+  message.authorId !== myId() &&
+  !message.deletedAt;
+
+const findChannel = ({ groupId, channelId }) =>
+  getCards()
+    .find(({ id }) => id === groupId)
+    ?.channels.find(({ id }) => id === channelId);
+
+/** Null when the cache does not hold everything past the mark. */
+function countCached({ id, lastPosition }, readPosition) {
+  if (readPosition >= lastPosition) return 0;
+  const items = getHistory(id)?.items ?? [];
+  if (!(
+    items[0]?.position <= readPosition + 1 &&
+    items.at(-1).position >= lastPosition
+  ))
+    return null;
+  const unread = items.filter(
+    (message) =>
+      message.position <= lastPosition && isUnread(message, readPosition),
+  );
+  return Math.min(UNREAD_CAP, unread.length);
+}
+
+/** Says whether the count could be worked out on this device. */
+function recount(channel, readPosition) {
+  const unreadCount = countCached(channel, readPosition);
+  if (unreadCount === null) return false;
+  updateChannel(channel.groupId, channel.id, () => ({
+    readPosition,
+    unreadCount,
+  }));
+  return true;
+}
+
+export const countMessage = (message) =>
+  updateChannel(message.groupId, message.channelId, (channel) => {
+    if (message.position <= channel.lastPosition) return {};
     return {
-      lastPosition: position,
+      lastPosition: message.position,
       unreadCount: Math.min(
         UNREAD_CAP,
-        unreadCount + Number(authorId !== myId()),
+        channel.unreadCount + Number(isUnread(message, channel.readPosition)),
       ),
     };
   });
 
-export function applyReadMark({ groupId, channelId, position }) {
-  let isPartlyRead = false;
-  updateChannel(groupId, channelId, ({ readPosition, lastPosition }) => {
-    if (position <= readPosition) return {};
-    isPartlyRead = position < lastPosition;
-    return isPartlyRead
-      ? { readPosition: position }
-      : { readPosition: position, unreadCount: 0 };
-  });
-  if (isPartlyRead) refreshCards();
+export function countDeletion(message) {
+  const channel = findChannel(message);
+  if (
+    message.position > channel?.readPosition &&
+    !recount(channel, channel.readPosition)
+  )
+    refreshCards();
 }
 
-export function markRead({ id: messageId, groupId, channelId, position }) {
-  if (socket.send("read", { channelId, messageId }))
-    applyReadMark({ groupId, channelId, position });
+export function applyReadMark(mark) {
+  const channel = findChannel(mark);
+  if (mark.position > channel?.readPosition && !recount(channel, mark.position))
+    refreshCards();
+}
+
+/** A count that only the server can give follows with its `read.updated`. */
+export function markRead(message) {
+  const { id: messageId, channelId, position } = message;
+  const channel = findChannel(message);
+  if (
+    position > channel?.readPosition &&
+    socket.send("read", { channelId, messageId })
+  )
+    recount(channel, position);
 }

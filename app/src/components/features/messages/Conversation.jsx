@@ -1,30 +1,24 @@
-import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
 import Notice from "@/components/ui/Notice";
 import Pending from "@/components/ui/Pending";
-import { useHeaderInset } from "@/context/page";
-import { usePlaceColors } from "@/context/theme";
-import { useMyId } from "@/hooks/accounts/useSession";
+import { useChat } from "@/context/chat";
 import { useChatRows } from "@/hooks/messages/useChatRows";
-import { useMarkRead } from "@/hooks/messages/useMarkRead";
+import { useChatUpkeep } from "@/hooks/messages/useChatUpkeep";
 import { strings } from "@/locales";
-import Bubble from "./Bubble";
+import JumpButton from "./JumpButton";
+import MessageList from "./MessageList";
 
-const STAY_AT_BOTTOM = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
+/** Fewer messages than this may not fill the screen, so older ones could not be added without a jump. */
+const SCREENFUL = 30;
 
-const keyOf = ({ authorId, clientId }) => authorId + clientId;
+const Conversation = ({ channel, reading, isAtEnd, onAtEndChange }) => {
+  const { place, query, goToEnd } = reading;
+  const run = query.data;
+  const rows = useChatRows(channel.id, run);
+  useChatUpkeep(channel.id, useChat().countsReaders && run?.items[0]?.position);
 
-const Conversation = ({ card, channelId }) => {
-  const myId = useMyId();
-  const tint = usePlaceColors(card);
-  const paddingTop = useHeaderInset();
-  const { history, rows, loadOlder } = useChatRows(channelId);
-  useMarkRead(history.data?.items.at(-1));
-
-  if (rows.length === 0 && !history.data) return <Pending query={history} />;
+  if (!run && (rows.length === 0 || query.isFetching))
+    return <Pending query={query} />;
   if (rows.length === 0)
     return (
       <Notice
@@ -34,26 +28,25 @@ const Conversation = ({ card, channelId }) => {
       />
     );
 
-  const renderItem = ({ item, index }) => (
-    <Bubble
-      message={item}
-      tint={item.authorId === myId ? tint : null}
-      startsRun={rows[index - 1]?.authorId !== item.authorId}
-      endsRun={rows[index + 1]?.authorId !== item.authorId}
-    />
-  );
+  const isSparse = run?.hasOlder && run.items.length < SCREENFUL;
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={STAY_AT_BOTTOM}
-      onStartReached={loadOlder}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingTop }}
-    />
+    <View style={styles.fill}>
+      <MessageList
+        key={`${place?.visit} ${isSparse}`}
+        channel={channel}
+        place={place ?? {}}
+        run={run ?? {}}
+        rows={rows}
+        onAtEndChange={onAtEndChange}
+      />
+      {!isAtEnd && (
+        <JumpButton unreadCount={channel.unreadCount} onPress={goToEnd} />
+      )}
+    </View>
   );
 };
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export default Conversation;

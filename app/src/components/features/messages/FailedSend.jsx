@@ -6,7 +6,7 @@ import { removeFromOutbox, retryMessage } from "@/services/messages/outbox";
 
 /** Under a message that the server turned down: why, and what can be done. */
 const FailedSend = ({ message: { clientId, error } }) => (
-  <>
+  <View style={styles.failure}>
     <Label role="alert" size="small" tone="error">
       {error}
     </Label>
@@ -22,9 +22,12 @@ const FailedSend = ({ message: { clientId, error } }) => (
         onPress={() => retryMessage(clientId)}
       />
     </View>
-  </>
+  </View>
 );
 
-const styles = StyleSheet.create({ actions: { flexDirection: "row" } });
+const styles = StyleSheet.create({
+  failure: { alignItems: "flex-end" },
+  actions: { flexDirection: "row" },
+});
 
 export default FailedSend;

@@ -1,0 +1,124 @@
+import { FlashList } from "@shopify/flash-list";
+import { useEffect, useRef, useState } from "react";
+import { MINUTE } from "#protocol/limits";
+import { useHeaderInset } from "@/context/page";
+import { rowKeyOf } from "@/hooks/messages/useChatRows";
+import { usePaging } from "@/hooks/messages/usePaging";
+import { useSighting } from "@/hooks/messages/useSighting";
+import { useIsOnScreen } from "@/hooks/useIsOnScreen";
+import { strings } from "@/locales";
+import { isUnread } from "@/services/messages/unread";
+import ListEdge from "./ListEdge";
+import MessageRow from "./MessageRow";
+
+const LONGEST_PAUSE_IN_RUN = 10 * MINUTE;
+
+/** Room above the row that the list opens at, for the message before it. */
+const LEAD_IN = 70;
+const NEAR_END = 120;
+
+/** For its first 100 ms the list holds its starting offset, and a page added above would make it jump. */
+const SETTLING_TIME = 200;
+
+const dayOf = (message) =>
+  message && new Date(message.createdAt).toDateString();
+
+const continues = (earlier, later) =>
+  earlier?.kind === "user" &&
+  later?.kind === "user" &&
+  earlier.authorId === later.authorId &&
+  dayOf(earlier) === dayOf(later) &&
+  Date.parse(later.createdAt) - Date.parse(earlier.createdAt) <
+    LONGEST_PAUSE_IN_RUN;
+
+/** The rows of one visit to a place in the chat, which page both ways around it. */
+const MessageList = ({ channel, place, run, rows, onAtEndChange }) => {
+  const listRef = useRef(null);
+  const headerInset = useHeaderInset();
+  const isOnScreen = useIsOnScreen();
+  const older = usePaging(channel.id, place.anchor, "older", run.hasOlder);
+  const newer = usePaging(channel.id, place.anchor, "newer", run.hasNewer);
+  const glance = useSighting(listRef, rows);
+
+  // An excerpt from further down must not put the divider on its own first row.
+  const firstUnread =
+    rows[0].position <= place.unreadAfter + 1 || place.opensAtUnread
+      ? rows.find((row) => isUnread(row, place.unreadAfter))
+      : undefined;
+  const [startIndex] = useState(() =>
+    rows.findIndex((row) =>
+      place.opensAtUnread
+        ? row === firstUnread
+        : row.id && row.id === place.messageId,
+    ),
+  );
+
+  const [isSettled, setIsSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSettled(true), SETTLING_TIME);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const checkEdges = () => {
+    const list = listRef.current;
+    const height = list?.getWindowSize().height;
+    if (!height) return;
+    const above = list.getAbsoluteLastScrollOffset();
+    const below =
+      list.getFirstItemOffset() +
+      list.getChildContainerDimensions().height -
+      above -
+      height;
+    if (isOnScreen) onAtEndChange(below < NEAR_END && !run.hasNewer);
+    if (above < 2 * height && !older.isError) older.load();
+    if (below < 2 * height && !newer.isError) newer.load();
+  };
+
+  const renderItem = ({ item, index }) => (
+    <MessageRow
+      message={item}
+      startsDay={
+        dayOf(rows[index - 1]) !== dayOf(item) && (index > 0 || !run.hasOlder)
+      }
+      startsUnread={item === firstUnread}
+      startsRun={!continues(rows[index - 1], item) || item === firstUnread}
+      endsRun={!continues(item, rows[index + 1])}
+      isSought={Boolean(item.id) && item.id === place.messageId}
+    />
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="messages"
+      data={rows}
+      keyExtractor={rowKeyOf}
+      renderItem={renderItem}
+      initialScrollIndex={startIndex < 0 ? undefined : startIndex}
+      initialScrollIndexParams={
+        startIndex < 0 ? undefined : { viewOffset: -headerInset - LEAD_IN }
+      }
+      maintainVisibleContentPosition={{
+        startRenderingFromBottom: true,
+        autoscrollToBottomThreshold: isOnScreen && !run.hasNewer ? 0.1 : -1,
+        animateAutoScrollToBottom: false,
+      }}
+      onScroll={() => {
+        glance();
+        if (isSettled) checkEdges();
+      }}
+      onCommitLayoutEffect={() => isSettled && checkEdges()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingTop: headerInset }}
+      ListHeaderComponent={
+        <ListEdge
+          paging={older}
+          words={run.items && strings.messages.beginning(channel.name)}
+        />
+      }
+      ListFooterComponent={run.hasNewer && <ListEdge paging={newer} />}
+    />
+  );
+};
+
+export default MessageList;

@@ -1,0 +1,29 @@
+/** Keeps the names and avatars in cached messages current. */
+import { MAX_PEOPLE_PER_LOOKUP } from "#protocol/messages";
+import { api } from "../api";
+import { getRuns, updateRuns } from "./history";
+import { peopleIn, withPeople } from "./runs";
+
+export const renamePeople = (people, channelId) =>
+  updateRuns(channelId, (run) => {
+    const renamed = withPeople(run, people);
+    const isChanged = renamed.items.some(
+      (item, index) => item !== run.items[index],
+    );
+    return isChanged ? renamed : undefined;
+  });
+
+/** A rename takes no revision, so one made while this device was away is found only by asking. */
+export async function refreshPeople(channelId) {
+  const people = getRuns(channelId).flatMap(({ items }) =>
+    items.flatMap(peopleIn),
+  );
+  const ids = [...new Set(people.map(({ id }) => id))];
+  if (ids.length === 0) return;
+  await api
+    .post("/people/lookup", { ids: ids.slice(-MAX_PEOPLE_PER_LOOKUP) })
+    .then(
+      ({ items }) => renamePeople(items, channelId),
+      () => {},
+    );
+}

@@ -1,0 +1,1 @@
+export const monospace = { fontFamily: "monospace" };
