@@ -1,15 +1,17 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { MAX_LENGTH } from "#protocol/limits";
 import AttachButton from "@/components/features/media/AttachButton";
 import AttachmentTray from "@/components/features/media/AttachmentTray";
+import VoiceNoteRecorder from "@/components/features/voiceNotes/VoiceNoteRecorder";
 import Label from "@/components/ui/Label";
 import RoundButton from "@/components/ui/RoundButton";
 import { useStyles } from "@/context/theme";
+import { useCaret } from "@/hooks/messages/useCaret";
 import { useCompletion } from "@/hooks/messages/useCompletion";
 import { useComposer } from "@/hooks/messages/useComposer";
+import { useHasNoteDraft } from "@/hooks/voiceNotes/useHasNoteDraft";
 import { strings } from "@/locales";
-import { draftOf } from "@/services/messages/drafts";
 import ComposerField from "./ComposerField";
 import DraftStrip from "./DraftStrip";
 import Suggestions from "./Suggestions";
@@ -22,22 +24,15 @@ const Composer = ({ card, channel, onSend }) => {
   const { text, replyTo, editing } = composer.draft;
   const isOpen = !card.isClosed;
 
-  // Counted from the end, the caret needs no update while someone types at it.
-  const [afterCaret, setAfterCaret] = useState(0);
-  const [selection, setSelection] = useState();
-  const trackCaret = ({ nativeEvent }) => {
-    setAfterCaret(
-      Math.max(0, draftOf(channel.id).text.length - nativeEvent.selection.end),
-    );
-    setSelection(undefined);
-  };
+  const hasNote = useHasNoteDraft(channel.id) && isOpen;
+  const caret = useCaret(text);
   const completion = useCompletion({
     card,
     channel,
     text,
-    caret: Math.max(0, text.length - afterCaret),
+    caret: caret.index,
     onPlaceCaret(index) {
-      if (afterCaret > 0) setSelection({ start: index, end: index });
+      caret.placeAt(index);
       inputRef.current.focus();
     },
   });
@@ -54,8 +49,12 @@ const Composer = ({ card, channel, onSend }) => {
     if (!composer.canSubmit) return;
     composer.submit();
     if (!editing) onSend();
-    setAfterCaret(0);
     inputRef.current.focus();
+  };
+
+  const finishNote = () => {
+    if (replyTo) composer.cancel();
+    onSend();
   };
 
   /** Says whether the key was used. */
@@ -83,30 +82,41 @@ const Composer = ({ card, channel, onSend }) => {
         </Label>
       )}
       <View style={styles.row}>
-        {isOpen && !editing && <AttachButton channel={channel} />}
-        <ComposerField
-          inputRef={inputRef}
-          channel={channel}
-          isOpen={isOpen}
-          value={text}
-          selection={selection}
-          onChangeText={(typed) => {
-            setSelection(undefined);
-            composer.type(typed);
-          }}
-          onSelectionChange={trackCaret}
-          onKey={handleKey}
-        />
-        {isOpen && (
-          <RoundButton
-            icon={editing ? "checkmark" : "arrow-up"}
-            label={editing ? strings.messages.saveEdit : strings.messages.send}
-            fill="accent"
-            tone="onAccent"
-            disabled={!composer.canSubmit}
-            onPress={submit}
+        {isOpen && !editing && !hasNote && <AttachButton channel={channel} />}
+        {!hasNote && (
+          <ComposerField
+            inputRef={inputRef}
+            channel={channel}
+            isOpen={isOpen}
+            value={text}
+            selection={caret.selection}
+            onChangeText={(typed) => {
+              caret.onChangeText();
+              composer.type(typed);
+            }}
+            onSelectionChange={caret.onSelectionChange}
+            onKey={handleKey}
           />
         )}
+        {isOpen &&
+          (hasNote || !(composer.hasContent || editing) ? (
+            <VoiceNoteRecorder
+              channel={channel}
+              fields={{ parentId: replyTo?.id }}
+              onSent={finishNote}
+            />
+          ) : (
+            <RoundButton
+              icon={editing ? "checkmark" : "arrow-up"}
+              label={
+                editing ? strings.messages.saveEdit : strings.messages.send
+              }
+              fill="accent"
+              tone="onAccent"
+              disabled={!composer.canSubmit}
+              onPress={submit}
+            />
+          ))}
       </View>
     </View>
   );
