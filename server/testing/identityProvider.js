@@ -32,7 +32,8 @@ function createProvider(issuer, client) {
 }
 
 async function logIn(provider, clientId, request, response) {
-  if (request.method === "GET")
+  const { session } = await provider.interactionDetails(request, response);
+  if (request.method === "GET" && !session)
     return response.setHeader("content-type", "text/html").end(LOGIN_PAGE);
   const form = new URLSearchParams(await text(request));
   if (form.has("deny"))
@@ -40,7 +41,7 @@ async function logIn(provider, clientId, request, response) {
       error: "access_denied",
     });
 
-  const accountId = form.get("name");
+  const accountId = session?.accountId ?? form.get("name");
   const grant = new provider.Grant({ accountId, clientId });
   grant.addOIDCScope("openid profile");
   return provider.interactionFinished(request, response, {
