@@ -7,8 +7,9 @@ import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import PQueue from "p-queue";
 import { MAX_BYTES } from "#protocol/media";
-import { empty, notMedia, tooLarge } from "../refusals.js";
+import { damaged, empty, notMedia, tooLarge } from "../refusals.js";
 import { prepareAudio } from "./audio.js";
+import { isCutOff } from "./cutOff.js";
 import { ffmpeg, probe, readFrom } from "./ffmpeg.js";
 import { createPictureWorkers } from "./pictureWorkers.js";
 import { convertVideo, prepareVideo } from "./video.js";
@@ -46,6 +47,7 @@ export function createConverter() {
     const { fileTypeFromFile } = await import("file-type");
     const { ext, mime } = (await fileTypeFromFile(source)) ?? {};
     const upload = { source, scratch, size };
+    if (await isCutOff(upload, ext)) throw damaged();
 
     if (PICTURES.includes(ext)) return pictures.run("prepare", upload);
     if (ext in REWRITTEN_PICTURES) return prepareRewritten(upload, ext);

@@ -1,10 +1,11 @@
 /** What a picture worker can do. sharp writes sRGB, and no metadata, unless it is asked to. */
-import { writeFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 import { MAX_BYTES, MAX_IMAGE_EDGE, MAX_IMAGE_PIXELS } from "#protocol/media";
-import { tooLarge, tooManyPixels } from "../refusals.js";
+import { damaged, tooLarge, tooManyPixels } from "../refusals.js";
+import { gifIsCutOff } from "./cutOff.js";
 import { heicToPng } from "./heic.js";
 
 // No file is read twice under the same name, so a cache would only hold memory.
@@ -73,10 +74,6 @@ async function prepareAnimation({ source, scratch }, metadata) {
   const file = join(scratch, "file");
   const isQuick = width * height * pages <= QUICK_ANIMATION_PIXELS;
   if (isQuick) await animate({ source, target: file });
-  else
-    await read(source, { page: pages - 1 })
-      .resize(1, 1)
-      .toBuffer();
 
   const { thumbnail, placeholder } = await preview({ source, scratch });
   const scale = Math.min(1, MAX_IMAGE_EDGE / Math.max(width, height));
@@ -123,6 +120,8 @@ export async function prepare(upload) {
   const type = pages > 1 && format in ANIMATION_ENCODINGS ? "gif" : "image";
   if (upload.size > MAX_BYTES[type]) throw tooLarge(type);
   if (width * height > MAX_IMAGE_PIXELS) throw tooManyPixels();
+  if (format === "gif" && gifIsCutOff(await readFile(upload.source)))
+    throw damaged();
   return (type === "gif" ? prepareAnimation : prepareStill)(upload, metadata);
 }
 
