@@ -66,7 +66,7 @@ export function createLamps({
       .catch((error) => log.error({ err: error }, "could not nudge")),
   );
 
-  jobs.every(HOUR, function deleteEndedLamps() {
+  jobs.everyOnOneNode(HOUR, function deleteEndedLamps() {
     return queries.deleteLampsEndedBy(db, clock.now());
   });
 

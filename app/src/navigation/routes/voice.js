@@ -1,1 +1,8 @@
-export default {};
+import { onDemand } from "@/components/ui/onDemand";
+
+export default {
+  VoiceRoom: {
+    path: "g/:groupId/voice",
+    component: onDemand(() => import("@/screens/VoiceRoomScreen")),
+  },
+};

@@ -1,1 +1,45 @@
-export {};
+import { strings } from "@/locales";
+import { roomsStore } from "@/store/voice";
+import { getCards } from "../groups/cards";
+import { whileSignedIn } from "../lifecycle";
+import { navigationRef } from "../navigationRef";
+import { socket } from "../socket/socket";
+import { showToast } from "../toast";
+import { clearLamps, refreshLamps, setLampsOf } from "./lamps";
+
+const forgetRooms = () => roomsStore.setState({}, true);
+
+socket.on("voice.participants", ({ groupId, participants, people }) =>
+  roomsStore.setState((rooms) => ({
+    [groupId]: { participants, people: people ?? rooms[groupId]?.people },
+  })),
+);
+
+socket.on("voice.lamps", ({ groupId, items }) => setLampsOf(groupId, items));
+
+socket.on("voice.nudge", ({ groupId, person, isInRoom }) => {
+  const card = getCards().find(({ id }) => id === groupId);
+  if (!card) return;
+  showToast(strings.voice.nudge(person.displayName, card.name, isInRoom), {
+    label: strings.voice.open,
+    onPress: () => navigationRef.navigate("VoiceRoom", { groupId }),
+  });
+});
+
+// Lamps are an extra: one that fails to load shows with the next change or connection.
+const catchUp = () => refreshLamps().catch(() => {});
+socket.on("ready", catchUp);
+socket.on("group.updated", catchUp);
+socket.on("group.removed", ({ groupId }) =>
+  roomsStore.setState({ [groupId]: undefined }),
+);
+
+// A new link is sent every occupied room, and none of those that have emptied meanwhile.
+socket.on("down", forgetRooms);
+
+whileSignedIn({
+  stop() {
+    forgetRooms();
+    clearLamps();
+  },
+});
