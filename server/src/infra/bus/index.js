@@ -6,7 +6,6 @@
  *   the order of publishing. A payload is plain data or Buffers, and listeners must not change it.
  * - `subscribe(topic, listener)`: resolves, once events are flowing, to the function that unsubscribes.
  * - `countOthers(topic)`: resolves to how many other nodes can be heard to share a subscription.
- * - `isHealthy()`: whether events are flowing.
  * - `onBreak(listener)`: the bus may lose events, and calls this once it works again.
  * - `leases.claim(key, ms)`: takes a free lease or renews this node's own, and resolves to the holder's id.
  * - `leases.holderOf(key)` and `leases.release(key)`. Lease calls fail while Redis is out of reach.

@@ -33,7 +33,6 @@ export function createLocalBus({ clock }) {
     },
 
     countOthers: async () => 0,
-    isHealthy: () => true,
     onBreak() {},
 
     async close() {

@@ -83,9 +83,6 @@ export async function openRedisBus({ config, clock, log }) {
         () => 0,
       ),
 
-    isHealthy: () =>
-      [outgoing, incoming].every(({ link }) => link.status === "ready"),
-
     onBreak: (listener) => void breakListeners.push(listener),
 
     async close() {
