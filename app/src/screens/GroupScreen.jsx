@@ -4,6 +4,7 @@ import GroupBanner from "@/components/features/groups/GroupBanner";
 import InviteButton from "@/components/features/groups/InviteButton";
 import WithCard from "@/components/features/groups/WithCard";
 import HereFaces from "@/components/features/presence/HereFaces";
+import VoiceRoomBar from "@/components/features/voice/VoiceRoomBar";
 import Page from "@/components/layout/Page";
 import PageScroll from "@/components/layout/PageScroll";
 import RoundButton from "@/components/ui/RoundButton";
@@ -29,6 +30,7 @@ const GroupScreen = ({ navigation, route }) => {
         <Page place={card} title={card.name} up={["Home"]} right={actions}>
           <PageScroll>
             <GroupBanner group={card} />
+            <VoiceRoomBar card={card} />
             <ChannelList card={card} />
             {can("invite.create", card) && <InviteButton groupId={groupId} />}
           </PageScroll>
