@@ -51,7 +51,12 @@ export class StandInSocket {
       muted,
       speaking: false,
     }));
-    return { type: "voice.participants", groupId: card.id, participants };
+    return {
+      type: "voice.participants",
+      groupId: card.id,
+      participants,
+      people: seats.map(({ person }) => person),
+    };
   }
 
   #answersTo({ type, ...fields }) {
@@ -92,6 +97,15 @@ export class StandInSocket {
           },
         ];
       case "voice.join":
+        return [
+          {
+            type: "voice.joined",
+            groupId: fields.groupId,
+            visitId: fields.visitId,
+            slot: 1,
+          },
+          this.#participants(fields),
+        ];
       case "voice.mute":
         return [this.#participants({ ...this.#seat, ...fields })];
       case "voice.leave":

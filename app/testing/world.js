@@ -86,6 +86,7 @@ export function createWorld() {
   const routes = {
     "POST /auth/session": () => ({ sessionToken: SESSION_TOKEN, profile: me }),
     "DELETE /auth/session": () => "",
+    "GET /lamps": () => ({ items: [] }),
     "GET /me": () => me,
     "GET /groups": () => ({ items: [card] }),
     [`GET /groups/${groupId}/emoji`]: () => ({ items: [] }),

@@ -1,148 +1,151 @@
-/** Stores a batch of sends in one commit. */
+/**
+ * Stores a batch of sends in one commit. The first try is hasty: it reads nothing, and leaves a resend or a
+ * change of access for the database's constraints to catch. Any trouble sends the batch the careful way.
+ */
 import { mentionsIn } from "#protocol/markup";
 import { distinct, groupBy } from "../infra/collections.js";
-import { isUniqueViolation } from "../infra/database/index.js";
-import { conflict, invalid } from "../infra/errors.js";
+import { commitTogether } from "../infra/database/prepared.js";
+import { conflict, invalid, Refusal } from "../infra/errors.js";
 import { newId } from "../infra/ids.js";
 import * as queries from "./queries.js";
 
 const MAX_ATTEMPTS = 8;
 
-/** Access changed between the permission check and the commit. */
-class StaleAccess extends Error {}
-
 const keyOf = ({ authorId, clientId }) => `${authorId} ${clientId}`;
 
 export function createCommit({ db, clock, access, media }) {
-  /** Memory is enough to allow a send, since the commit checks the version; a refusal asks the database. */
-  async function authorise({ authorId, channelId }, { trustMemory }) {
-    const groupId = await access.groupIdOf(channelId);
-    const assumed = trustMemory && (await access.assumed(groupId));
-    if (assumed && assumed.allows(authorId, "message.send", { channelId }))
-      return assumed;
-    return access.ofGroup(groupId);
-  }
-
-  async function checkReferences({
-    authorId,
-    channelId,
-    parentId,
-    attachments,
-  }) {
+  /** Resolves to what is to be stored, or refuses. */
+  async function accept(send, groupAccess) {
+    const { authorId, clientId, channelId, kind, text, parentId = null } = send;
+    groupAccess.demand(authorId, "message.send", { channelId });
     if (parentId) {
       const [parent] = await queries.listPositions(db, [parentId]);
       if (parent?.channelId !== channelId)
         throw invalid("A reply must be to a message in the same channel.");
     }
-    if (attachments?.length)
-      await media.checkAttachable(authorId, distinct(attachments));
+    const mediaIds = distinct(send.attachments);
+    if (mediaIds.length > 0) await media.checkAttachable(authorId, mediaIds);
+
+    const row = {
+      id: newId(),
+      channelId,
+      position: 0,
+      revision: 0,
+      kind,
+      authorId,
+      clientId,
+      text,
+      parentId,
+      mentions: mentionsIn(text).filter((id) =>
+        groupAccess.shows(id, channelId),
+      ),
+      attachmentCount: mediaIds.length,
+      createdAt: clock.now(),
+    };
+    return { row, groupAccess, mediaIds, isNew: true };
   }
 
-  async function numberAndInsert(tx, accepted) {
+  async function numberAndInsert(target, accepted) {
     // Channels are locked in id order, so that two nodes never wait for each other.
     const byChannel = [...groupBy(accepted, ({ row }) => row.channelId)].sort(
       ([a], [b]) => (a < b ? -1 : 1),
     );
-    const heads = await Promise.all(
-      byChannel.map(([channelId, sends]) =>
-        queries.reserveNumbers(tx, channelId, sends.length),
+    const statements = byChannel.flatMap(([channelId, sends]) => [
+      queries.reserveNumbers.bind(db, {
+        channelId,
+        positions: sends.length,
+        revisions: sends.length,
+      }),
+      ...sends.map(({ row, groupAccess }, index) =>
+        queries.bindInsert(db, row, {
+          fromEnd: sends.length - index - 1,
+          accessVersion: groupAccess.version,
+        }),
       ),
-    );
+    ]);
+    const results = await commitTogether(target, statements);
 
-    byChannel.forEach(([, sends], index) => {
-      const head = heads[index];
-      sends.forEach(({ row, groupAccess }, offset) => {
-        if (head?.accessVersion !== groupAccess.version)
-          throw new StaleAccess();
-        row.position = head.lastPosition - sends.length + offset + 1;
-        row.revision = head.lastRevision - sends.length + offset + 1;
+    let at = 0;
+    for (const [, sends] of byChannel) {
+      const [head] = results[at];
+      sends.forEach(({ row }, index) => {
+        row.position = head.lastPosition - sends.length + index + 1;
+        row.revision = head.lastRevision - sends.length + index + 1;
       });
-    });
-    await queries.insertMessages(
-      tx,
-      accepted.map(({ row }) => row),
-    );
-    for (const { row, mediaIds } of accepted) {
-      if (mediaIds.length === 0) continue;
-      const { id: messageId, channelId, authorId } = row;
-      await media.attach(tx, { messageId, channelId, authorId, mediaIds });
+      at += sends.length + 1;
     }
   }
 
-  async function commitTogether(sends, options) {
+  async function store(accepted) {
+    if (accepted.length === 0) return;
+    const withFiles = accepted.filter(({ mediaIds }) => mediaIds.length > 0);
+    if (withFiles.length === 0) return numberAndInsert(db, accepted);
+    await db.transaction().execute(async (tx) => {
+      await numberAndInsert(tx, accepted);
+      for (const { row, mediaIds } of withFiles) {
+        const { id: messageId, channelId, authorId } = row;
+        await media.attach(tx, { messageId, channelId, authorId, mediaIds });
+      }
+    });
+  }
+
+  async function commitHastily(sends) {
+    const accepted = [];
+    for (const send of sends) {
+      const groupId = await access.groupIdOf(send.channelId);
+      accepted.push(await accept(send, await access.assumed(groupId)));
+    }
+    await store(accepted);
+    return accepted;
+  }
+
+  async function commitCarefully(sends) {
     const stored = await queries.listByClientIds(
       db,
       sends.map(({ clientId }) => clientId),
     );
     const known = new Map(stored.map((row) => [keyOf(row), row]));
-    const createdAt = clock.now();
 
     async function decide(send) {
-      const { authorId, clientId, channelId, kind, text } = send;
-      const groupAccess = await authorise(send, options);
+      const groupAccess = await access.ofChannel(send.channelId);
       const earlier = known.get(keyOf(send));
-      if (earlier && groupAccess.shows(authorId, channelId)) {
-        return earlier.channelId === channelId
+      if (earlier && groupAccess.shows(send.authorId, send.channelId)) {
+        return earlier.channelId === send.channelId
           ? { row: earlier, groupAccess }
           : conflict("That client id was used in another channel.");
       }
-      const refusal = groupAccess.refusalOf(authorId, "message.send", {
-        channelId,
-      });
-      if (refusal) return refusal;
-      if (send.parentId || send.attachments) {
-        const fault = await checkReferences(send).catch((error) => error);
-        if (fault) return fault;
-      }
-
-      const mediaIds = distinct(send.attachments);
-      const row = {
-        id: newId(),
-        channelId,
-        position: 0,
-        revision: 0,
-        kind,
-        authorId,
-        clientId,
-        text,
-        parentId: send.parentId ?? null,
-        mentions: mentionsIn(text).filter((userId) =>
-          groupAccess.shows(userId, channelId),
-        ),
-        attachmentCount: mediaIds.length,
-        createdAt,
-      };
-      known.set(keyOf(send), row);
-      return { row, groupAccess, mediaIds, isNew: true };
+      const accepted = await accept(send, groupAccess);
+      known.set(keyOf(send), accepted.row);
+      return accepted;
     }
 
     const outcomes = [];
-    for (const send of sends) outcomes.push(await decide(send));
-    const accepted = outcomes.filter(({ isNew }) => isNew);
-    if (accepted.length > 0)
-      await db.transaction().execute((tx) => numberAndInsert(tx, accepted));
+    for (const send of sends)
+      outcomes.push(await decide(send).catch((error) => error));
+    await store(outcomes.filter(({ isNew }) => isNew));
     return outcomes;
   }
 
+  /** A commit that fails here has most likely lost a race with another node, or with a change of access. */
   async function commitAlone(send, attempt = 1) {
     try {
-      return (await commitTogether([send], { trustMemory: false }))[0];
+      return (await commitCarefully([send]))[0];
     } catch (error) {
-      const lostRace = error instanceof StaleAccess || isUniqueViolation(error);
-      return lostRace && attempt < MAX_ATTEMPTS
+      return attempt < MAX_ATTEMPTS && !(error instanceof Refusal)
         ? commitAlone(send, attempt + 1)
         : error;
     }
   }
 
+  async function commitOneByOne(sends) {
+    const outcomes = [];
+    for (const send of sends) outcomes.push(await commitAlone(send));
+    return outcomes;
+  }
+
   /** Resolves to `{ row, groupAccess, isNew }` or an error for each send: a bad one never fails the others. */
-  return async function commit(sends) {
-    try {
-      return await commitTogether(sends, { trustMemory: true });
-    } catch {
-      const outcomes = [];
-      for (const send of sends) outcomes.push(await commitAlone(send));
-      return outcomes;
-    }
-  };
+  return (sends) =>
+    commitHastily(sends)
+      .catch(() => commitCarefully(sends))
+      .catch(() => commitOneByOne(sends));
 }

@@ -4,6 +4,7 @@ import { createCustomEmoji } from "./customEmoji.js";
 import { addEmojiRoutes } from "./emojiRoutes.js";
 import { addEvents } from "./events.js";
 import { createHistory } from "./history.js";
+import { createLocator } from "./locator.js";
 import { createMarks } from "./marks.js";
 import { createPresent } from "./present.js";
 import { createReactions } from "./reactions.js";
@@ -24,9 +25,11 @@ export async function setUp(parts) {
   const customEmoji = createCustomEmoji(parts);
   const reactions = createReactions({ ...parts, history, revise, customEmoji });
   const ticks = createTicks(parts);
-  const marks = createMarks({ ...parts, ticks });
+  const locator = createLocator(parts);
+  const marks = createMarks({ ...parts, locator, ticks });
   const typing = await createTyping(parts);
 
+  events.on("sent", locator.remember);
   events.on("sent", ({ authorId, channelId }) =>
     typing.stop(authorId, channelId),
   );

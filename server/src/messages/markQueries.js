@@ -1,22 +1,27 @@
 import { UNREAD_CAP } from "#protocol/limits";
+import { prepare } from "../infra/database/prepared.js";
 
-export const listMarks = (db, channelId) =>
+export const listMarks = prepare((db, slot) =>
   db
     .selectFrom("marks")
     .select(["userId", "fromPosition", "deliveredPosition", "readPosition"])
-    .where("channelId", "=", channelId)
-    .execute();
+    .where("channelId", "=", slot("channelId")),
+);
 
-/** Moves the `column` of several people up to one position, and resolves to those who were behind it. */
-export const advanceMarks = (tx, { channelId, column, position, userIds }) =>
-  tx
-    .updateTable("marks")
-    .set(column, position)
-    .where("channelId", "=", channelId)
-    .where("userId", "in", userIds)
-    .where(column, "<", position)
-    .returning("userId")
-    .execute();
+/** Moves one mark forward to `position`. It returns no row when the mark was there already. */
+const advancing = (column) =>
+  prepare((db, slot) =>
+    db
+      .updateTable("marks")
+      .set({ [column]: slot("position") })
+      .where("channelId", "=", slot("channelId"))
+      .where("userId", "=", slot("userId"))
+      .where(column, "<", slot("position"))
+      .returning(column),
+  );
+
+export const advanceDelivered = advancing("deliveredPosition");
+export const advanceRead = advancing("readPosition");
 
 /** Only channels with something past the read mark are looked into, and only as far as the cap. */
 export const countUnread = (db, userId, groupId) =>

@@ -1,65 +1,54 @@
 /** How far each member has received and read each channel. Receipts share a few commits a second. */
-import { distinct, groupBy, inChunks } from "../infra/collections.js";
-import * as markQueries from "./markQueries.js";
+import { commitTogether } from "../infra/database/prepared.js";
+import * as queries from "./markQueries.js";
 import { createPace } from "./pace.js";
-import * as queries from "./queries.js";
 
-const REST_BETWEEN_COMMITS = 200;
+const REST_BETWEEN_COMMITS = 250;
 
-export function createMarks({ db, clock, log, access, ticks }) {
+export function createMarks({ db, clock, log, access, locator, ticks }) {
   /** Many receipts of one kind from one person for one channel come down to the furthest. */
   async function furthestOf(receipts) {
-    const rows = await queries.listPositions(
-      db,
-      distinct(receipts.map(({ messageId }) => messageId)),
+    const messages = await locator.locate(
+      receipts.map(({ messageId }) => messageId),
     );
-    const messages = new Map(rows.map((row) => [row.id, row]));
     const furthest = new Map();
-    for (const { userId, channelId, messageId, column } of receipts) {
+    for (const { userId, channelId, messageId, isRead } of receipts) {
       const message = messages.get(messageId);
       if (message?.channelId !== channelId) continue;
       const { position } = message;
-      const key = channelId + column + userId;
+      const key = channelId + userId + isRead;
       if (position > (furthest.get(key)?.position ?? 0))
-        furthest.set(key, { userId, channelId, column, position });
+        furthest.set(key, { userId, channelId, isRead, position });
     }
-    return furthest.values();
+    // In key order, so that two nodes never wait for each other's rows.
+    return [...furthest.keys()].sort().map((key) => furthest.get(key));
   }
 
-  /** People who reached the same message move in one statement. */
-  function toMoves(marks) {
-    const together = groupBy(
-      marks,
-      ({ channelId, column, position }) => channelId + column + position,
-    );
-    // In key order, so that two nodes take a channel's rows in the same order.
-    return [...together.keys()].sort().map((key) => {
-      const alike = together.get(key);
-      return { ...alike[0], userIds: alike.map(({ userId }) => userId) };
+  async function announceRead({ userId, channelId, position }) {
+    const groupId = await access.groupIdOf(channelId);
+    access.audience.toUser(userId, {
+      type: "read.updated",
+      groupId,
+      channelId,
+      position,
     });
   }
 
-  async function announceRead({ channelId, position }, readers) {
-    const groupId = await access.groupIdOf(channelId);
-    const event = { type: "read.updated", groupId, channelId, position };
-    for (const { userId } of readers) access.audience.toUser(userId, event);
-  }
-
   async function storeReceipts(receipts) {
-    const moves = toMoves(await furthestOf(receipts));
-    const advance = (tx, move) =>
-      inChunks(move.userIds, (userIds) =>
-        markQueries.advanceMarks(tx, { ...move, userIds }),
-      );
-    const moved = await db
-      .transaction()
-      .execute((tx) => Promise.all(moves.map((move) => advance(tx, move))));
-
-    for (const [index, move] of moves.entries()) {
+    const marks = await furthestOf(receipts);
+    const moved = await commitTogether(
+      db,
+      marks.map((mark) =>
+        (mark.isRead ? queries.advanceRead : queries.advanceDelivered).bind(
+          db,
+          mark,
+        ),
+      ),
+    );
+    for (const [index, mark] of marks.entries()) {
       if (moved[index].length === 0) continue;
-      ticks.review(move.channelId);
-      if (move.column === "readPosition")
-        await announceRead(move, moved[index]);
+      ticks.review(mark);
+      if (mark.isRead) await announceRead(mark);
     }
   }
 
@@ -72,14 +61,12 @@ export function createMarks({ db, clock, log, access, ticks }) {
 
   return {
     /** Someone who cannot see the channel has no marks in it, so their receipt changes nothing. */
-    record(userId, { channelId, messageId }, { isRead }) {
-      const column = isRead ? "readPosition" : "deliveredPosition";
-      pace.add({ userId, channelId, messageId, column });
-    },
+    record: (userId, { channelId, messageId }, { isRead }) =>
+      pace.add({ userId, channelId, messageId, isRead }),
 
     /** A map from channel id to its unread count, for all of a person's groups or for one. */
     async unreadCounts(userId, groupId) {
-      const rows = await markQueries.countUnread(db, userId, groupId);
+      const rows = await queries.countUnread(db, userId, groupId);
       return new Map(rows.map(({ channelId, count }) => [channelId, count]));
     },
 

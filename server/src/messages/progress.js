@@ -29,6 +29,7 @@ export function progressOf(marks) {
   const earliest = largestOfOthers(marks, (mark) => -mark.fromPosition);
   return {
     exceptionIds: [furthest.holderId, slowest.holderId, earliest.holderId],
+    deliveredForAll: furthest.without(furthest.holderId),
     delivered: (authorId) => Math.max(0, furthest.without(authorId)),
     read(authorId) {
       const position = -slowest.without(authorId);

@@ -1,5 +1,6 @@
 import { inChunks } from "../infra/collections.js";
 import { toJson } from "../infra/database/index.js";
+import { prepare } from "../infra/database/prepared.js";
 
 /** Most messages have no mentions and no reactions, and null costs nothing to store or to parse. */
 const toJsonOrNull = (value) =>
@@ -15,33 +16,65 @@ export const listByClientIds = (db, clientIds) =>
     .where("clientId", "in", clientIds)
     .execute();
 
-/** Takes the channel's next `count` positions and revisions, and its lock until the commit. */
-export const reserveNumbers = (tx, channelId, count, revisionCount = count) =>
-  tx
+/** Takes the channel's next `positions` and `revisions`, and its lock until the commit. */
+export const reserveNumbers = prepare((db, slot) =>
+  db
     .updateTable("channels")
     .set((eb) => ({
-      lastPosition: eb("lastPosition", "+", count),
-      lastRevision: eb("lastRevision", "+", revisionCount),
+      lastPosition: eb("lastPosition", "+", slot("positions")),
+      lastRevision: eb("lastRevision", "+", slot("revisions")),
     }))
-    .where("id", "=", channelId)
-    .returning((eb) => [
-      "lastPosition",
-      "lastRevision",
-      eb
-        .selectFrom("groups")
-        .select("accessVersion")
-        .whereRef("groups.id", "=", "channels.groupId")
-        .as("accessVersion"),
-    ])
-    .executeTakeFirst();
+    .where("id", "=", slot("channelId"))
+    .returning(["lastPosition", "lastRevision"]),
+);
 
-export const insertMessages = (tx, rows) =>
-  tx
-    .insertInto("messages")
-    .values(
-      rows.map((row) => ({ ...row, mentions: toJsonOrNull(row.mentions) })),
-    )
-    .execute();
+export const findAccessVersion = async (tx, groupId) =>
+  (
+    await tx
+      .selectFrom("groups")
+      .select("accessVersion")
+      .where("id", "=", groupId)
+      .executeTakeFirst()
+  )?.accessVersion;
+
+const GIVEN_COLUMNS = [
+  "id",
+  "channelId",
+  "kind",
+  "authorId",
+  "clientId",
+  "text",
+  "parentId",
+  "mentions",
+  "attachmentCount",
+  "createdAt",
+];
+
+const insertMessage = prepare((db, slot) => {
+  const reserved = (column) =>
+    db
+      .selectFrom("channels")
+      .innerJoin("groups", "groups.id", "channels.groupId")
+      .select((eb) => eb(column, "-", slot("fromEnd")).as("number"))
+      .where("channels.id", "=", slot("channelId"))
+      .where("accessVersion", "=", slot("accessVersion"));
+  return db.insertInto("messages").values({
+    ...Object.fromEntries(GIVEN_COLUMNS.map((name) => [name, slot(name)])),
+    position: reserved("lastPosition"),
+    revision: reserved("lastRevision"),
+  });
+});
+
+/**
+ * The row takes the reserved numbers `fromEnd` before the channel's last. Once the group has moved past
+ * `accessVersion` it gets none, which fails the commit.
+ */
+export const bindInsert = (db, row, numbering) =>
+  insertMessage.bind(db, {
+    ...row,
+    ...numbering,
+    mentions: toJsonOrNull(row.mentions),
+  });
 
 export const updateMessage = (tx, row) =>
   tx
@@ -124,13 +157,13 @@ export const listChangedSince = (db, channelId, revision, limit) =>
     .execute();
 
 /** Who wrote each of the messages that can carry a tick, oldest first. */
-export const listAuthorship = (db, channelId, first, last) =>
+export const listAuthorship = prepare((db, slot) =>
   db
     .selectFrom("messages")
     .select(["id", "authorId", "position"])
-    .where("channelId", "=", channelId)
-    .where("position", ">=", first)
-    .where("position", "<=", last)
+    .where("channelId", "=", slot("channelId"))
+    .where("position", ">=", slot("first"))
+    .where("position", "<=", slot("last"))
     .where("kind", "=", "user")
-    .orderBy("position")
-    .execute();
+    .orderBy("position"),
+);

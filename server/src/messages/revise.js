@@ -9,18 +9,18 @@ export function createRevise({ db, access, present }) {
   /** Resolves to nothing when access changed after it was read. */
   const commit = ({ id, channelId }, groupAccess, decide) =>
     db.transaction().execute(async (tx) => {
-      const head = await queries.reserveNumbers(tx, channelId, 0);
+      const reserve = (revisions) =>
+        queries.reserveNumbers(tx, { channelId, positions: 0, revisions });
+      const [head] = await reserve(0);
       if (!head) throw notFound();
-      if (head.accessVersion !== groupAccess.version) return null;
+      const version = await queries.findAccessVersion(tx, groupAccess.groupId);
+      if (version !== groupAccess.version) return null;
       const [stored] = await queries.listMessages(tx, [id]);
       const changes = decide(stored, groupAccess);
       if (!changes) return { row: stored, isChanged: false };
 
       const row = { ...stored, ...changes, revision: head.lastRevision + 1 };
-      await Promise.all([
-        queries.reserveNumbers(tx, channelId, 0, 1),
-        queries.updateMessage(tx, row),
-      ]);
+      await Promise.all([reserve(1), queries.updateMessage(tx, row)]);
       return { row, isChanged: true };
     });
 

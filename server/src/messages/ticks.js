@@ -33,12 +33,11 @@ export function createTicks({ db, clock, log, access }) {
     const first = Math.max(after, last - REACH) + 1;
 
     const newest = new Map();
-    for (const message of await queries.listAuthorship(
-      db,
+    for (const message of await queries.listAuthorship(db, {
       channelId,
       first,
       last,
-    )) {
+    })) {
       const { authorId, position } = message;
       if (
         position > before[status](authorId) &&
@@ -55,12 +54,11 @@ export function createTicks({ db, clock, log, access }) {
       0,
     );
     const first = from ?? furthest - REACH + 1;
-    const messages = await queries.listAuthorship(
-      db,
+    const messages = await queries.listAuthorship(db, {
       channelId,
       first,
-      first + REACH - 1,
-    );
+      last: first + REACH - 1,
+    });
     return { messages, counts: countReaders(marks, messages) };
   }
 
@@ -83,7 +81,7 @@ export function createTicks({ db, clock, log, access }) {
   }
 
   async function announce(channelId) {
-    const marks = await listMarks(db, channelId);
+    const marks = await listMarks(db, { channelId });
     const memberIds = new Set(marks.map(({ userId }) => userId));
     const tell = (authorId, event) =>
       memberIds.has(authorId) &&
@@ -125,14 +123,20 @@ export function createTicks({ db, clock, log, access }) {
   });
 
   return {
-    /** Call when a channel's marks have moved. */
-    review: pace.add,
+    /** Call when a mark has moved. Delivery of what two others already have is news to nobody. */
+    review({ channelId, position, isRead }) {
+      if (
+        isRead ||
+        position > (told.peek(channelId)?.progress.deliveredForAll ?? 0)
+      )
+        pace.add(channelId);
+    },
 
     async of(userId, channelId, from) {
       const groupAccess = await access.demand(userId, "channel.view", {
         channelId,
       });
-      const marks = await listMarks(db, channelId);
+      const marks = await listMarks(db, { channelId });
       const { delivered, read } = progressOf(marks);
       const { messages = [], counts } = isLarge(groupAccess)
         ? await readersFrom(channelId, marks, from)
