@@ -2,6 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import CampfireLine from "@/components/features/groups/CampfireLine";
 import CardPresence from "@/components/features/presence/CardPresence";
+import TalkLamp from "@/components/features/voice/TalkLamp";
 import CountDisc from "@/components/ui/CountDisc";
 import Glyph from "@/components/ui/Glyph";
 import RoundButton from "@/components/ui/RoundButton";
@@ -12,6 +13,7 @@ import {
   useIsOpenGroup,
   useVoiceCount,
 } from "@/hooks/presence/usePresence";
+import { useLampWords } from "@/hooks/voice/useLamps";
 import { strings } from "@/locales";
 import CardFace from "./CardFace";
 import CardGlow from "./CardGlow";
@@ -24,7 +26,8 @@ const GroupCard = ({ card, isCarried, onOpen, onMenu }) => {
   const hereCount = useHereCount(card.id);
   const voiceCount = useVoiceCount(card.id);
   const isOpen = useIsOpenGroup(card.id);
-  const isCrowded = card.endsAt && voiceCount > 0;
+  const lampWords = useLampWords(card.id);
+  const isCrowded = lampWords || (card.endsAt && voiceCount > 0);
   const hasMenu = !card.staysArchived;
 
   const replaceBrowserMenu = (event) => {
@@ -49,7 +52,7 @@ const GroupCard = ({ card, isCarried, onOpen, onMenu }) => {
       <Touchable
         testID="card"
         isCarried={isCarried}
-        label={describeCard(card, { hereCount, voiceCount })}
+        label={describeCard(card, { hereCount, voiceCount, lampWords })}
         aria-current={isOpen ? "page" : undefined}
         onPress={() => onOpen(card.id)}
         onContextMenu={hasMenu ? replaceBrowserMenu : undefined}
@@ -67,6 +70,7 @@ const GroupCard = ({ card, isCarried, onOpen, onMenu }) => {
             hereCount={hereCount}
             voiceCount={voiceCount}
           />
+          <TalkLamp card={card} color={ink} />
           <CampfireLine group={card} color={ink} />
         </CardFace>
       </Touchable>
