@@ -13,10 +13,11 @@ export function setUpAccountDeletion(parts) {
     await groups.ownership.withdrawEverywhere(userId);
     await notifications.forget(userId);
     await support.tickets.forget(userId);
+    await moderation.reports.forgetAbout(userId, "member");
     if (!withContent) return media.removeAvatarOf(userId);
     await messages.deleteAllBy(userId);
     await media.removeAllOf(userId);
-    await moderation.reports.forgetAbout(userId);
+    await moderation.reports.forgetAbout(userId, "message");
   }
 
   // A second pass finishes what a crash cut short, and catches requests that were already under way.

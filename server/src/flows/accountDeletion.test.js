@@ -40,6 +40,12 @@ describe("deleting an account", () => {
       pushToken: "token-of-ben",
       platform: "android",
     });
+    await ada.call("POST", "/reports", {
+      kind: "member",
+      targetId: ben.id,
+      groupId: group.id,
+      reason: "spam",
+    });
     const [own, watching] = [await ben.connect(), await ada.connect()];
 
     await ben.call("DELETE", "/me");
@@ -53,7 +59,7 @@ describe("deleting an account", () => {
       [nobody, "hello", 1],
     );
     assert.equal((await ada.attempt("GET", avatarUrl)).status, 404);
-    for (const table of ["devices", "tickets"])
+    for (const table of ["devices", "tickets", "reports"])
       assert.deepEqual(
         await server.parts.db.selectFrom(table).selectAll().execute(),
         [],

@@ -1,37 +1,50 @@
 /** Public groups by name. The order depends on nothing but the names and what was typed. */
 import { distinct } from "../infra/collections.js";
 import { toSearchName } from "../infra/database/search.js";
-import { listMatches, RANKS } from "./exploreQueries.js";
 import { pageAcross } from "../infra/paging.js";
+import { commonnessOf, listMatches, RANKS } from "./exploreQueries.js";
 
 const MAX_WORDS = 6;
 
-/** The text as typed, at each rank; then its words in any order, led by the longest as the rarest. */
-function searchesFor(text) {
-  if (!text) return [{ rank: RANKS.name, text }];
-  const atEachRank = (search) =>
-    Object.values(RANKS).map((rank) => ({ rank, ...search }));
-  const [longest, ...words] = distinct(text.split(" "))
-    .sort((a, b) => b.length - a.length)
-    .slice(0, MAX_WORDS);
-  return [
-    ...atEachRank({ text }),
-    ...(words.length > 0 ? atEachRank({ text: longest, words }) : []),
-  ];
-}
-
-export const createExplore =
-  ({ db, clock, groups }) =>
-  async ({ q, offset }) => {
+export function createExplore({ db, clock, groups }) {
+  function pageOf(search, offset) {
+    const ranks = search.text ? Object.values(RANKS) : [RANKS.name];
     const now = clock.now();
-    const { items, nextOffset } = await pageAcross(
-      searchesFor(toSearchName(q)).map(
-        (search) => (limit) => listMatches(db, { ...search, now, limit }),
+    return pageAcross(
+      ranks.map(
+        (rank) => (limit) => listMatches(db, { ...search, rank, now, limit }),
       ),
       offset,
     );
+  }
+
+  /** The rarest word leads, since the others are checked against each name that has it. */
+  async function inAnyOrder(words) {
+    const counted = await Promise.all(
+      words.map(async (word) => ({
+        word,
+        count: await commonnessOf(db, word),
+      })),
+    );
+    const [text, ...others] = counted
+      .sort((a, b) => a.count - b.count)
+      .map(({ word }) => word);
+    return { text, words: others };
+  }
+
+  /** Looks for the text as typed, and only if no name has it, for its words in any order. */
+  async function find(text, offset) {
+    const words = distinct(text.split(" ")).slice(0, MAX_WORDS);
+    const page = await pageOf({ text }, offset);
+    if (page.items.length > 0 || words.length === 1) return page;
+    return pageOf(await inAnyOrder(words), offset);
+  }
+
+  return async ({ q, offset }) => {
+    const { items, nextOffset } = await find(toSearchName(q), offset);
     return {
       items: await groups.findAll(items.map(({ id }) => id)),
       nextOffset,
     };
   };
+}

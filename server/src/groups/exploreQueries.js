@@ -9,6 +9,7 @@ export const RANKS = { name: 0, word: 1, inside: 2 };
 
 /** Folding can make a name much longer, and an index entry has a size limit. */
 const MAX_INDEXED = 100;
+const COMMON = 200;
 const LETTER = /[\p{L}\p{N}]/u;
 const AFTER_ANY_TEXT = Buffer.of(0xff);
 
@@ -37,6 +38,21 @@ const startsWith = (column, text) => (eb) => {
   const bytes = Buffer.from(text);
   return eb.between(column, bytes, Buffer.concat([bytes, AFTER_ANY_TEXT]));
 };
+
+/** How many names have `word`, counting no further than it takes to tell a rare word from a common one. */
+export async function commonnessOf(db, word) {
+  const tails = db
+    .selectFrom("nameTails")
+    .select("start")
+    .where("rank", "in", Object.values(RANKS))
+    .where(startsWith("tail", word))
+    .limit(COMMON);
+  const { count } = await db
+    .selectFrom(tails.as("tails"))
+    .select(({ fn }) => fn.countAll().as("count"))
+    .executeTakeFirst();
+  return count;
+}
 
 const otherTails = (eb, text) =>
   eb

@@ -71,8 +71,11 @@ export const setReportStatus = (db, reportId, status) =>
     .where("id", "=", reportId)
     .execute();
 
-export const deleteReportsAbout = (db, accusedId) =>
-  db.deleteFrom("reports").where("accusedId", "=", accusedId).execute();
+export const deleteReportsAbout = (db, accusedId, kind) =>
+  db
+    .deleteFrom("reports")
+    .where((eb) => eb.and({ accusedId, kind }))
+    .execute();
 
 const namedOrIdentified = (q) => (eb) =>
   eb.or([nameContains(q), eb("id", "=", q.toLowerCase())]);

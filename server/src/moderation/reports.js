@@ -73,6 +73,7 @@ export function createReports({
       );
     },
 
-    forgetAbout: (userId) => queries.deleteReportsAbout(db, userId),
+    /** Drops the reports of one kind about a person, since they hold a copy of the person's name or words. */
+    forgetAbout: (userId, kind) => queries.deleteReportsAbout(db, userId, kind),
   };
 }

@@ -17,7 +17,7 @@ const TOOLS = [
   {
     route: "EditGroup",
     needs: "group.extend",
-    icon: "bonfire-outline",
+    icon: "flame-outline",
     title: words.campfire.extend,
     isForCampfires: true,
   },

@@ -35,7 +35,7 @@ const CampfireFields = ({ control, initial }) => {
       {isNew && (
         <Tile>
           <ToggleRow
-            icon="bonfire-outline"
+            icon="flame-outline"
             title={words.title}
             detail={words.help}
             value={toggle.value}

@@ -12,7 +12,7 @@ const Line = ({ group, color, isFull }) => {
 
   return (
     <View style={styles.line}>
-      <Glyph name="bonfire-outline" size={15} color={color} />
+      <Glyph name="flame" size={15} color={color} />
       <Label
         size={isFull ? "small" : "tiny"}
         weight="semibold"

@@ -54,6 +54,7 @@ const GroupForm = ({ title, action, initial, save }) => {
             {strings.groups.renameWarning}
           </Label>
         )}
+        <CampfireFields control={control} initial={initial} />
         <EmojiFields control={control} />
         <ColorFields control={control} setValue={setValue} />
         <Section
@@ -74,7 +75,6 @@ const GroupForm = ({ title, action, initial, save }) => {
           label={strings.groups.description}
           multiline
         />
-        <CampfireFields control={control} initial={initial} />
       </PageScroll>
       <UnsavedGuard
         isActive={formState.isDirty && !save.isPending && !save.isSuccess}

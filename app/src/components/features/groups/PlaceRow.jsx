@@ -1,14 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
 import ActionButton from "@/components/ui/ActionButton";
 import Emoji from "@/components/ui/Emoji";
 import Gradient from "@/components/ui/Gradient";
 import Label from "@/components/ui/Label";
 import Tile from "@/components/ui/Tile";
+import Touchable from "@/components/ui/Touchable";
 import { useStyles } from "@/context/theme";
 import { useCard } from "@/hooks/groups/useCards";
 import { useJoinPublic } from "@/hooks/groups/useExplore";
 import { strings } from "@/locales";
+import AboutDialog from "./AboutDialog";
 import CampfireLine from "./CampfireLine";
 import VerifiedBadge from "./VerifiedBadge";
 
@@ -18,28 +21,35 @@ const PlaceRow = ({ group }) => {
   const navigation = useNavigation();
   const isMine = Boolean(useCard(group.id).data);
   const join = useJoinPublic();
+  const [isOpen, setIsOpen] = useState(false);
+  const size = strings.groups.members(group.memberCount);
+  const facts = [group.name, group.verified && strings.groups.verified, size];
   const words = strings.groups.explore;
 
   return (
     <Tile style={styles.row}>
-      <View style={styles.emblem}>
-        <Gradient colors={[group.colorA, group.colorB]} />
-        <Emoji size={28}>{group.emoji}</Emoji>
-      </View>
-      <View style={styles.words}>
-        <View style={styles.named}>
-          <Label weight="semibold" numberOfLines={2} style={styles.name}>
-            {group.name}
-          </Label>
-          <VerifiedBadge group={group} />
+      <Touchable
+        label={facts.filter(Boolean).join(", ")}
+        style={styles.about}
+        onPress={() => setIsOpen(true)}
+      >
+        <View style={styles.emblem}>
+          <Gradient colors={[group.colorA, group.colorB]} />
+          <Emoji size={28}>{group.emoji}</Emoji>
         </View>
-        <Label size="small" tone="muted" numberOfLines={2}>
-          {[strings.groups.members(group.memberCount), group.description]
-            .filter(Boolean)
-            .join(" · ")}
-        </Label>
-        <CampfireLine group={group} />
-      </View>
+        <View style={styles.words}>
+          <View style={styles.named}>
+            <Label weight="semibold" numberOfLines={2} style={styles.name}>
+              {group.name}
+            </Label>
+            <VerifiedBadge group={group} />
+          </View>
+          <Label size="small" tone="muted" numberOfLines={2}>
+            {[size, group.description].filter(Boolean).join(" · ")}
+          </Label>
+          <CampfireLine group={group} />
+        </View>
+      </Touchable>
       {isMine ? (
         <ActionButton
           kind="secondary"
@@ -55,16 +65,20 @@ const PlaceRow = ({ group }) => {
           onPress={() => join.mutate(group.id)}
         />
       )}
+      {isOpen && <AboutDialog group={group} onClose={() => setIsOpen(false)} />}
     </Tile>
   );
 };
 
 const stylesFor = ({ radius, space }) => ({
-  row: {
+  row: { flexDirection: "row", alignItems: "center", paddingEnd: space.small },
+  about: {
+    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: space.small,
     padding: space.small,
+    borderRadius: radius.card,
   },
   emblem: {
     width: 55,

@@ -14,7 +14,7 @@ const VerifiedBadge = ({ group, size = 20 }) => {
       aria-label={strings.groups.verified}
       style={[styles.disc, { width: size, height: size }]}
     >
-      <Glyph name="shield-checkmark" size={size * 0.65} tone="onAccent" />
+      <Glyph name="checkmark-sharp" size={size * 0.75} tone="onAccent" />
     </View>
   );
 };
