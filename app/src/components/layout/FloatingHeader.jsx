@@ -17,7 +17,13 @@ const FloatingHeader = ({ left, title, subtitle, right, rows, onLayout }) => {
       <Frosted style={styles.pill}>
         <View style={styles.row}>
           {left}
-          <View style={[styles.titles, !left && styles.alone]}>
+          <View
+            style={[
+              styles.titles,
+              !left && styles.openStart,
+              !right && styles.openEnd,
+            ]}
+          >
             <Label
               role="heading"
               aria-level={1}
@@ -58,7 +64,8 @@ const stylesFor = ({ radius, size, space }) => ({
     paddingHorizontal: 2,
   },
   titles: { flex: 1, paddingHorizontal: space.tiny },
-  alone: { paddingStart: space.large },
+  openStart: { paddingStart: space.large },
+  openEnd: { paddingEnd: space.large },
 });
 
 export default FloatingHeader;

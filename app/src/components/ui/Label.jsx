@@ -1,13 +1,17 @@
 import { Text } from "react-native";
 import { useTheme } from "@/context/theme";
 
-/** All text. `tone` names a colour of the theme; `color` is for text on a group's own colours. */
+/**
+ * All text. `tone` names a colour of the theme; `color` is for text on a group's own colours.
+ * `isProse` is for what a person wrote, which takes its direction from its own script.
+ */
 const Label = ({
   size = "body",
   weight = "regular",
   tone = "text",
   color,
   isCentered,
+  isProse,
   style,
   ...props
 }) => {
@@ -17,7 +21,9 @@ const Label = ({
     fontSize: fontSize[size],
     fontWeight: fontWeight[weight],
     lineHeight: Math.round(fontSize[size] * 1.3),
-    textAlign: isCentered ? "center" : undefined,
+    ...(isCentered && { textAlign: "center" }),
+    // Otherwise a name in a right-to-left script would turn our own sentence around it.
+    ...(!isProse && { writingDirection: "ltr" }),
   };
 
   return <Text style={[look, style]} {...props} />;
