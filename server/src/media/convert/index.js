@@ -56,7 +56,7 @@ export function createConverter() {
     const tracks = await probe(source);
     if (tracks.video) return prepareVideo({ ...upload, tracks, pictures });
     if (tracks.audio) return prepareAudio({ ...upload, tracks });
-    throw notMedia();
+    throw damaged();
   }
 
   return {
