@@ -271,12 +271,14 @@ test("the player seeks, speeds up, goes on to the next note, follows across scre
   const group = await ada.makeGroup([ben]);
   const sound = await encode("-f lavfi -i sine=r=8000:d=200 -b:a 8k", "m4a");
   const records = [await upload(ada, sound), await upload(ada, sound)];
-  for (const { id } of records)
-    await ada.post(group.channelId, "", { attachments: [id] });
+  for (const [index, { id }] of records.entries())
+    await ada.post(group.channelId, `Part ${index}`, { attachments: [id] });
 
   const page = await open(ben, chatPath(group), DESKTOP);
   await watchSpeaker(page);
-  const [first, second] = [0, 1].map((index) => notes(page).nth(index));
+  const [first, second] = [0, 1].map((index) =>
+    notes(page.getByTestId("message").filter({ hasText: `Part ${index}` })),
+  );
   const row = page
     .getByRole("group", { name: "Voice note player" })
     .filter({ visible: true });

@@ -3,17 +3,33 @@ import { strings } from "@/locales";
 import { playbackStore, recordingStore } from "@/store/voiceNotes";
 import { accountStorage } from "../accountStorage";
 import { showToast } from "../toast";
+import { prepareToPlay } from "../voice/microphoneHold";
 import { noteAfter } from "./notes";
 import { openPlayer } from "./player";
 import { stayAwake } from "./stayAwake";
 
 const SPEEDS = [1, 1.5, 2];
+const ROW_DELAY = 300;
 const STORAGE = "notePlayback";
 const REMEMBERED_NOTES = 2000;
 
 const { getState, setState } = playbackStore;
 let player = null;
 let letSleep = null;
+let rowTimer = null;
+
+/** The header's row moves the page, so it waits until the bubble is out of sight, and then it stays. */
+function showRowSoon() {
+  clearTimeout(rowTimer);
+  if (player)
+    rowTimer = setTimeout(() => setState({ isRowShown: true }), ROW_DELAY);
+}
+
+/** Says that the note's own bubble can be seen. Returns the function that says it no longer can. */
+export function holdRowBack() {
+  clearTimeout(rowTimer);
+  return showRowSoon;
+}
 
 function save() {
   const { positions, speed } = getState();
@@ -46,7 +62,8 @@ export function closeNote(key = getState().note?.key) {
   player.close();
   player = null;
   showPlaying(false);
-  setState({ note: null, positionMs: 0 });
+  clearTimeout(rowTimer);
+  setState({ note: null, positionMs: 0, isRowShown: false });
 }
 
 function load(note) {
@@ -64,10 +81,13 @@ function load(note) {
     },
 
     onEnd() {
+      const { isRowShown } = getState();
       closeNote();
       remember(note.key, 0);
       const next = noteAfter(note);
-      if (next) playNote(next);
+      if (!next) return;
+      playNote(next);
+      setState({ isRowShown });
     },
 
     onError() {
@@ -75,6 +95,7 @@ function load(note) {
       showToast(strings.voiceNotes.cannotPlay);
     },
   });
+  showRowSoon();
 }
 
 export async function playNote(note) {
@@ -84,7 +105,7 @@ export async function playNote(note) {
   if (getState().note?.url !== note.url) load(note);
   const starting = player;
   showPlaying(true);
-  await null;
+  await prepareToPlay();
   if (player !== starting || !getState().isPlaying) return;
   player.setSpeed(getState().speed);
   player.play();

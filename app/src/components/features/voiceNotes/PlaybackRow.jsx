@@ -59,9 +59,9 @@ const Controls = ({ note }) => {
   );
 };
 
-/** The small player under every header, for as long as a message's note is playing or paused. */
+/** The small player under every header, for a note whose bubble has gone out of sight. */
 const PlaybackRow = () => {
-  const note = useStore(playbackStore, (now) => now.note);
+  const note = useStore(playbackStore, (now) => now.isRowShown && now.note);
   return note?.message ? <Controls note={note} /> : null;
 };
 

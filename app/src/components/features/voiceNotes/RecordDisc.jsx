@@ -37,7 +37,7 @@ const RecordDisc = ({ gesture, isHeld, isReadyToSend, onActivate }) => {
   const activate = (event) => event?.nativeEvent?.detail || onActivate();
 
   return (
-    <View style={styles.anchor} {...gesture.handlers}>
+    <View testID="record-disc" style={styles.anchor} {...gesture.handlers}>
       {isHeld && (
         <View style={styles.lock}>
           <Glyph name="lock-closed-outline" size={20} />

@@ -37,12 +37,14 @@ const Held = ({ slide: { left } }) => {
   return (
     <View style={styles.held}>
       <RecordingStatus />
-      <Animated.View style={[styles.hint, following]}>
-        <Glyph name="chevron-back" size={16} tone="muted" />
-        <Label size="small" tone="muted">
-          {words.slideToCancel}
-        </Label>
-      </Animated.View>
+      <View style={styles.hintWindow}>
+        <Animated.View style={[styles.hint, following]}>
+          <Glyph name="chevron-back" size={16} tone="muted" />
+          <Label size="small" tone="muted">
+            {words.slideToCancel}
+          </Label>
+        </Animated.View>
+      </View>
     </View>
   );
 };
@@ -129,6 +131,7 @@ const stylesFor = ({ colors, radius, size, space }) => ({
     paddingLeft: space.medium,
     paddingRight: space.large,
   },
+  hintWindow: { justifyContent: "center", overflow: "hidden" },
   hint: { flexDirection: "row", alignItems: "center" },
   time: { marginLeft: space.tiny, marginRight: space.medium },
 });
