@@ -9,11 +9,9 @@ const SMALL_PHONE = {
   reducedMotion: "reduce",
 };
 
-/** axe cannot see through gradients and glass; the theme's own tests hold the contrast. */
 async function seriousFindings(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .disableRules("color-contrast")
     .options({ resultTypes: ["violations"] })
     .analyze();
   return violations

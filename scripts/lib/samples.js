@@ -67,7 +67,7 @@ const GROUPS = [
   },
 ];
 
-/** Who stays connected, in which of the groups above, and whether in its first channel. */
+/** Who stays connected, in which of the groups above, and whether in its first channel and voice room. */
 const WHEREABOUTS = [
   ["Fox", 0, true],
   ["Heron", 0, true],
@@ -102,6 +102,7 @@ export async function addSamples(server) {
     const { id: groupId, channelId } = groups[groupIndex];
     const link = await people[name].connect();
     link.emit("presence.set", { groupId, ...(isInChannel && { channelId }) });
+    if (isInChannel) link.emit("voice.join", { groupId, muted: true });
   }
   return { visitor, people, groups };
 }
