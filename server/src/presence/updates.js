@@ -3,6 +3,7 @@ import { UPDATE_INTERVAL } from "#protocol/presence";
 import { textFrame } from "../infra/socket/connection.js";
 import { Gathering } from "./Gathering.js";
 
+const LINKS_PER_TURN = 100;
 const NOBODY = JSON.stringify({ count: 0, faces: [], voiceCount: 0 });
 
 export function createUpdates({ clock, sockets, access, roster, visits }) {
@@ -49,8 +50,9 @@ export function createUpdates({ clock, sockets, access, roster, visits }) {
   }
 
   /** A link hears only what is news to it, so that not even the timing of an update betrays a private channel. */
-  function tell(connection, group, board = boards.get(group) ?? redraw(group)) {
+  function tell(connection, group) {
     if (!connection.socket || !group.connections.has(connection)) return;
+    const board = boards.get(group) ?? redraw(group);
     const { frame, text } = updateFor(connection, group, board);
     if (text === (board.told.get(connection) ?? NOBODY)) return;
     if (text === NOBODY) board.told.delete(connection);
@@ -58,13 +60,20 @@ export function createUpdates({ clock, sockets, access, roster, visits }) {
     connection.write(frame);
   }
 
+  /** Each write is a system call, and a message must not wait behind thousands of them. */
+  function tellInTurns(waiting, group) {
+    for (const connection of waiting.splice(0, LINKS_PER_TURN))
+      tell(connection, group);
+    if (waiting.length > 0) setImmediate(tellInTurns, waiting, group);
+  }
+
   function noteChange(groupId) {
     const group = audience.inGroup(groupId);
     if (!group) return;
     if (pauses.has(groupId)) return void pauses.set(groupId, true);
 
-    const board = redraw(group);
-    for (const connection of group.connections) tell(connection, group, board);
+    redraw(group);
+    tellInTurns([...group.connections], group);
     pauses.set(groupId, false);
     clock.after(UPDATE_INTERVAL, () => {
       const hasChanged = pauses.get(groupId);
