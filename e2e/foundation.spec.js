@@ -23,11 +23,11 @@ test("acceptance 1, empty start: a fresh sign-in shows the prompts, and a new gr
   await page.getByRole("radio", { name: "🏕️" }).click();
   await page.getByRole("radio", { name: "Lagoon" }).click();
   await button(page, "Create").click();
-  await expect(button(page, "general")).toBeVisible();
+  await expect(button(page, /^general/)).toBeVisible();
 
   await button(page, "Back").click();
-  await expect(button(page, "Trip")).toContainText("🏕️");
-  await expect(button(page, "Trip").getByTestId("card-gradient")).toHaveCSS(
+  await expect(button(page, /^Trip/)).toContainText("🏕️");
+  await expect(button(page, /^Trip/).getByTestId("card-gradient")).toHaveCSS(
     "background-image",
     /rgb\(19, 194, 179\).*rgb\(29, 95, 224\)/,
   );
@@ -45,13 +45,13 @@ test("two people go from sign-up to a conversation that survives a restart and a
   await button(ada, "Invite friends").click();
   const link = await field(ada, /^Anyone with this link/).inputValue();
   await ada.keyboard.press("Escape");
-  await button(ada, "general").click();
+  await button(ada, /^general/).click();
 
   const ben = await open(null, link);
   await expect(ben.getByText("Trip")).toBeVisible();
   await createAccount(ben, "Ben");
   await button(ben, "Join").click();
-  await button(ben, "general").click();
+  await button(ben, /^general/).click();
 
   const said = [];
   const bothSee = async (...texts) => {
@@ -134,7 +134,7 @@ test("a card counts unread messages until they are read", async ({
     )
     .toBe(0);
   await button(page, "Back").click();
-  await expect(button(page, "general")).toBeVisible();
+  await expect(button(page, /^general/)).toBeVisible();
 });
 
 test("a rejected send shows as failed, keeps its text, and goes out on retry", async ({
@@ -186,7 +186,7 @@ test("signing out clears the device, and a refused session returns to Sign-in wi
   expect(await page.context().cookies()).toEqual([]);
 
   const other = await open(phone);
-  await expect(button(other, "Trip")).toBeVisible();
+  await expect(button(other, /^Trip/)).toBeVisible();
   await phone.call("DELETE", "/auth/session");
   await expect(other.getByRole("alert")).toContainText("You were signed out");
   await button(other, "Try again").click();
@@ -211,7 +211,7 @@ test("a slow call shows a spinner, times out and offers a retry", async ({
 
   await page.unrouteAll();
   await button(page, "Try again").click();
-  await expect(button(page, "general")).toBeVisible();
+  await expect(button(page, /^general/)).toBeVisible();
 });
 
 test("typed changes are not lost without a question, and a dead link explains itself", async ({

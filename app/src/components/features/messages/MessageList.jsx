@@ -1,11 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { MINUTE } from "#protocol/limits";
 import { useHeaderInset } from "@/context/page";
 import { rowKeyOf } from "@/hooks/messages/useChatRows";
+import { useChatScrolling } from "@/hooks/messages/useChatScrolling";
 import { usePaging } from "@/hooks/messages/usePaging";
-import { useSighting } from "@/hooks/messages/useSighting";
-import { useIsOnScreen } from "@/hooks/useIsOnScreen";
 import { strings } from "@/locales";
 import { isUnread } from "@/services/messages/unread";
 import ListEdge from "./ListEdge";
@@ -15,10 +14,6 @@ const LONGEST_PAUSE_IN_RUN = 10 * MINUTE;
 
 /** Room above the row that the list opens at, for the message before it. */
 const LEAD_IN = 70;
-const NEAR_END = 120;
-
-/** For its first 100 ms the list holds its starting offset, and a page added above would make it jump. */
-const SETTLING_TIME = 200;
 
 const dayOf = (message) =>
   message && new Date(message.createdAt).toDateString();
@@ -35,10 +30,8 @@ const continues = (earlier, later) =>
 const MessageList = ({ channel, place, run, rows, onAtEndChange }) => {
   const listRef = useRef(null);
   const headerInset = useHeaderInset();
-  const isOnScreen = useIsOnScreen();
   const older = usePaging(channel.id, place.anchor, "older", run.hasOlder);
   const newer = usePaging(channel.id, place.anchor, "newer", run.hasNewer);
-  const glance = useSighting(listRef, rows);
 
   // An excerpt from further down must not put the divider on its own first row.
   const firstUnread =
@@ -53,26 +46,14 @@ const MessageList = ({ channel, place, run, rows, onAtEndChange }) => {
     ),
   );
 
-  const [isSettled, setIsSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSettled(true), SETTLING_TIME);
-    return () => clearTimeout(timer);
-  }, []);
-
-  const checkEdges = () => {
-    const list = listRef.current;
-    const height = list?.getWindowSize().height;
-    if (!height) return;
-    const above = list.getAbsoluteLastScrollOffset();
-    const below =
-      list.getFirstItemOffset() +
-      list.getChildContainerDimensions().height -
-      above -
-      height;
-    if (isOnScreen) onAtEndChange(below < NEAR_END && !run.hasNewer);
-    if (above < 2 * height && !older.isError) older.load();
-    if (below < 2 * height && !newer.isError) newer.load();
-  };
+  const { autoscrollToBottomThreshold, ...scrolling } = useChatScrolling({
+    listRef,
+    rows,
+    older,
+    newer,
+    startsAtEnd: startIndex < 0,
+    onAtEndChange,
+  });
 
   const renderItem = ({ item, index }) => (
     <MessageRow
@@ -100,14 +81,10 @@ const MessageList = ({ channel, place, run, rows, onAtEndChange }) => {
       }
       maintainVisibleContentPosition={{
         startRenderingFromBottom: true,
-        autoscrollToBottomThreshold: isOnScreen && !run.hasNewer ? 0.1 : -1,
+        autoscrollToBottomThreshold,
         animateAutoScrollToBottom: false,
       }}
-      onScroll={() => {
-        glance();
-        if (isSettled) checkEdges();
-      }}
-      onCommitLayoutEffect={() => isSettled && checkEdges()}
+      {...scrolling}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingTop: headerInset }}
       ListHeaderComponent={

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { useStyles } from "@/context/theme";
 import { strings } from "@/locales";
+import { withOpacity } from "@/theme/placeColors";
 import BubbleLine from "./BubbleLine";
 import CenteredLine from "./CenteredLine";
 import FailedSend from "./FailedSend";
@@ -53,11 +54,11 @@ const MessageRow = ({
   );
 };
 
-const stylesFor = ({ colors, radius, space }) => ({
+const stylesFor = ({ colors, space }) => ({
   column: { minHeight: 1 },
   message: { paddingHorizontal: space.small, paddingVertical: 1 },
   runStart: { marginTop: space.small },
-  sought: { borderRadius: radius.nested, backgroundColor: colors.outline },
+  sought: { backgroundColor: withOpacity(colors.accent, 0.3) },
 });
 
 export default memo(MessageRow);

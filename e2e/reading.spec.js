@@ -1,0 +1,151 @@
+import sharp from "sharp";
+import { messageOn, postAll, setVisibility, tickOn } from "./support/chat.js";
+import { button, chatPath, say } from "./support/steps.js";
+import { expect, test } from "./support/test.js";
+
+const numbered = (count) =>
+  Array.from({ length: count }, (_, index) => `n${index + 1}`);
+const topOf = async (locator) => (await locator.boundingBox()).y;
+const divider = (page) => page.getByText("Unread messages");
+
+const channelOf = async (person, group) =>
+  (await person.call("GET", `/groups/${group.id}`)).channels[0];
+
+/** Holds the requests that match until `release()`. `asked` resolves at the first. */
+async function holdBack(page, url) {
+  const hold = {};
+  const released = new Promise((resolve) => (hold.release = resolve));
+  hold.asked = new Promise((resolve) => (hold.onAsked = resolve));
+  await page.route(url, async (route) => {
+    hold.onAsked();
+    await released;
+    await route.continue();
+  });
+  return hold;
+}
+
+const scrollTo = (page, top) =>
+  page
+    .getByTestId("messages")
+    .evaluate((list, top) => void (list.scrollTop = top), top);
+
+async function upload(person) {
+  const form = new FormData();
+  const picture = sharp({
+    create: { width: 300, height: 200, channels: 3, background: "teal" },
+  });
+  form.append("file", new Blob([await picture.png().toBuffer()]), "view.png");
+  return (await person.call("POST", "/media", form)).id;
+}
+
+test("read to 20 of 300 with slow images, a chat opens at its divider, which stays put", async ({
+  open,
+  server,
+}) => {
+  const [ada, ben] = await server.people("Ada", "Ben");
+  const group = await ada.makeGroup([ben]);
+  const sends = numbered(300);
+  for (const index of [18, 19, 21])
+    sends[index] = { text: sends[index], attachments: [await upload(ada)] };
+  const messages = await postAll(server, ada, group.channelId, sends);
+  (await ben.connect()).emit("read", {
+    channelId: group.channelId,
+    messageId: messages[19].id,
+  });
+  await expect
+    .poll(async () => (await channelOf(ben, group)).readPosition)
+    .toBe(20);
+
+  const page = await open(ben, `/g/${group.id}`);
+  const images = await holdBack(page, "**/media/*/*");
+  await button(page, /^general/).click();
+  await expect(divider(page)).toBeInViewport();
+  await expect(messageOn(page, "n21")).toBeInViewport();
+  const top = await topOf(divider(page));
+  expect(await topOf(messageOn(page, "n21"))).toBeGreaterThan(top);
+  expect(await topOf(messageOn(page, "n20"))).toBeLessThan(top);
+
+  await images.asked;
+  const loaded = page.waitForResponse("**/media/*/*");
+  images.release();
+  await (await loaded).finished();
+  await ada.post(group.channelId, "one more");
+  await expect
+    .poll(async () => (await channelOf(ben, group)).readPosition)
+    .toBeGreaterThan(21);
+  expect((await channelOf(ben, group)).readPosition).toBeLessThan(40);
+  expect(await topOf(divider(page))).toBeCloseTo(top, 0);
+
+  await button(page, "Jump to the latest, 99+ unread").click();
+  await expect(messageOn(page, "one more")).toBeInViewport();
+  await expect
+    .poll(async () => (await channelOf(ben, group)).unreadCount)
+    .toBe(0);
+  await expect(button(page, /^Jump to the latest/)).toBeHidden();
+});
+
+test("a quote leads to its original however old, and the chat pages both ways without a jump", async ({
+  open,
+  server,
+}) => {
+  const ada = await server.person("Ada");
+  const group = await ada.makeGroup();
+  const messages = await postAll(server, ada, group.channelId, numbered(3000));
+  await ada.post(group.channelId, "about that", { parentId: messages[499].id });
+
+  const page = await open(ada, chatPath(group));
+  await button(page, "In reply to Ada: n500").click();
+  await expect(messageOn(page, "n500")).toBeInViewport();
+  await expect(messageOn(page, "n500")).toHaveAttribute("aria-current", "true");
+
+  for (const [side, edge, edgeText, nextText] of [
+    ["before", 0, "n451", "n450"],
+    ["after", 1e6, "n550", "n551"],
+  ]) {
+    const paging = await holdBack(page, new RegExp(`${side}=`));
+    await expect(async () => {
+      await scrollTo(page, edge);
+      await expect(messageOn(page, edgeText)).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await paging.asked;
+    const anchor = messageOn(page, side === "before" ? "n455" : "n546");
+    const top = await topOf(anchor);
+    paging.release();
+    await expect(messageOn(page, nextText)).toBeVisible();
+    expect(await topOf(anchor)).toBeCloseTo(top, 0);
+  }
+
+  await say(page, "back to now");
+  await expect(messageOn(page, "back to now")).toBeInViewport();
+});
+
+test("messages reaching a hidden tab are delivered but unread, and deleting the only unread one clears the badge", async ({
+  open,
+  server,
+}) => {
+  const [ada, ben] = await server.people("Ada", "Ben");
+  const group = await ada.makeGroup([ben]);
+  const [sender, reader] = await Promise.all([
+    open(ada, chatPath(group)),
+    open(ben, chatPath(group)),
+  ]);
+  await say(sender, "seen");
+  await expect(tickOn(sender, "seen", "Read")).toBeVisible();
+
+  await setVisibility(reader, "hidden");
+  await postAll(server, ada, group.channelId, numbered(40));
+  await expect(tickOn(sender, "n40", "Delivered")).toBeVisible();
+  expect((await channelOf(ben, group)).unreadCount).toBe(40);
+
+  await setVisibility(reader, "visible");
+  await expect(divider(reader)).toBeInViewport();
+  await expect(messageOn(reader, "n1")).toBeInViewport();
+  await button(reader, /^Jump to the latest/).click();
+  await expect(tickOn(sender, "n40", "Read")).toBeVisible();
+
+  await button(reader, "Back").click();
+  const regretted = await ada.post(group.channelId, "oops");
+  await expect(button(reader, /^general, 1 unread/)).toBeVisible();
+  await ada.call("DELETE", `/messages/${regretted.id}`);
+  await expect(button(reader, /^general/)).not.toHaveAccessibleName(/unread/);
+});
