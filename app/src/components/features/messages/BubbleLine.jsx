@@ -6,8 +6,8 @@ import RoundButton from "@/components/ui/RoundButton";
 import { useChat } from "@/context/chat";
 import { useStyles } from "@/context/theme";
 import { useMyId } from "@/hooks/accounts/useSession";
+import { useMessageHold } from "@/hooks/messages/useMessageHold";
 import { strings } from "@/locales";
-import { haptics } from "@/services/device/haptics";
 import { hasMouse } from "@/services/device/pointer";
 import { startReply } from "@/services/messages/drafts";
 import Bubble from "./Bubble";
@@ -24,10 +24,7 @@ const BubbleLine = ({ message, startsRun, endsRun }) => {
   const hasActions = !message.deletedAt;
 
   const openMenu = () => hasActions && openDialog({ kind: "menu", message });
-  const hold = () => {
-    if (hasActions) haptics.lift();
-    openMenu();
-  };
+  const hold = useMessageHold(message);
   const replaceContextMenu = (event) => {
     event.preventDefault();
     openMenu();
@@ -51,7 +48,7 @@ const BubbleLine = ({ message, startsRun, endsRun }) => {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onLongPress={hasMouse ? undefined : hold}
+          onLongPress={hasActions && !hasMouse ? hold : undefined}
           onContextMenu={replaceContextMenu}
           style={styles.holder}
         >
@@ -60,7 +57,6 @@ const BubbleLine = ({ message, startsRun, endsRun }) => {
             isMine={isMine}
             startsRun={startsRun}
             endsRun={endsRun}
-            onHold={hold}
           />
         </Pressable>
         {hasActions && (

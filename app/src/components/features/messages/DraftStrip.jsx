@@ -24,7 +24,7 @@ const DraftStrip = ({ quote, isEdit, onCancel }) => {
         <Label size="small" weight="semibold" tone="link" numberOfLines={1}>
           {isEdit ? editing : replyingTo(quote.author.displayName)}
         </Label>
-        <Label size="small" numberOfLines={1}>
+        <Label isProse size="small" numberOfLines={1}>
           {text}
         </Label>
       </View>

@@ -25,7 +25,7 @@ const Quote = ({ quote, look, onHold }) => {
       <Label size="small" weight="semibold" color={look.link} numberOfLines={1}>
         {name}
       </Label>
-      <Label size="small" color={look.ink} numberOfLines={1}>
+      <Label isProse size="small" color={look.ink} numberOfLines={1}>
         {text}
       </Label>
     </Touchable>

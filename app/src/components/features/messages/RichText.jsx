@@ -23,7 +23,7 @@ const RichText = ({ parts, mentioned, look }) => {
     <View testID="message-text" style={styles.text}>
       {toBlocks(parts).map((block, index) =>
         Array.isArray(block) ? (
-          <Label key={index} color={look.ink}>
+          <Label key={index} isProse color={look.ink}>
             {block.map((part, at) =>
               part.type === "text" ? (
                 part.text
