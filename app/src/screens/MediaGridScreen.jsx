@@ -1,6 +1,5 @@
-import WithCard from "@/components/features/groups/WithCard";
+import WithChannel from "@/components/features/channels/WithChannel";
 import MediaGrid from "@/components/features/media/MediaGrid";
-import MissingPage from "@/components/layout/MissingPage";
 import Page from "@/components/layout/Page";
 import { strings } from "@/locales";
 
@@ -9,29 +8,24 @@ const MediaGridScreen = ({ navigation, route }) => {
   const chat = ["Chat", { groupId, channelId }];
 
   return (
-    <WithCard groupId={groupId}>
-      {(card) => {
-        const channel = card.channels.find(({ id }) => id === channelId);
-        if (!channel) return <MissingPage />;
-
-        return (
-          <Page
-            place={card}
-            title={strings.media.grid.title}
-            subtitle={`#${channel.name}`}
-            up={chat}
-          >
-            <MediaGrid
-              channelId={channelId}
-              onOpen={(mediaId) =>
-                navigation.navigate("Viewer", { groupId, channelId, mediaId })
-              }
-              onLeave={() => navigation.popTo(...chat)}
-            />
-          </Page>
-        );
-      }}
-    </WithCard>
+    <WithChannel groupId={groupId} channelId={channelId}>
+      {(card, channel) => (
+        <Page
+          place={card}
+          title={strings.media.grid.title}
+          subtitle={`#${channel.name}`}
+          up={chat}
+        >
+          <MediaGrid
+            channelId={channelId}
+            onOpen={(mediaId) =>
+              navigation.navigate("Viewer", { groupId, channelId, mediaId })
+            }
+            onLeave={() => navigation.popTo(...chat)}
+          />
+        </Page>
+      )}
+    </WithChannel>
   );
 };
 

@@ -42,7 +42,8 @@ export function useViewerGestures({
     .averageTouches(true)
     .minDistance(TAP_SLOP)
     .onStart(() => drag.set(null))
-    .onChange(({ translationX, translationY, changeX, changeY, ...event }) => {
+    .onChange((event) => {
+      const { translationX, translationY, changeX, changeY } = event;
       if (drag.get() === null) {
         if (scale.get() > 1 || event.numberOfPointers > 1) drag.set("picture");
         else if (Math.abs(translationX) > Math.abs(translationY))

@@ -72,7 +72,7 @@ export async function addEntry({ clientId = newId(), files = [], ...rest }) {
   unsaved.add(clientId);
   setEntries([...entries(), entry]);
   if (files.length > 0) await keep(entry).catch(warnNotKept);
-  await changeEntry(clientId, {});
+  if (findEntry(clientId)) await save(findEntry(clientId));
   unsaved.delete(clientId);
 }
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import VoiceNote from "@/components/features/voiceNotes/VoiceNote";
 import { attachmentsOf, picturesOf } from "@/services/media/albums";
+import { space } from "@/theme/tokens";
 import Album from "./Album";
 import UploadControl from "./UploadControl";
 
@@ -13,7 +14,7 @@ const Attachments = ({ message, tint, onLongPress }) => (
     {attachmentsOf(message)
       .filter(({ type }) => type === "audio")
       .map((note, index) => (
-        <View key={index}>
+        <View key={index} style={styles.note}>
           <VoiceNote attachment={note} message={message} tint={tint} />
           <UploadControl message={message} file={note} style={styles.atEnd} />
         </View>
@@ -21,6 +22,9 @@ const Attachments = ({ message, tint, onLongPress }) => (
   </>
 );
 
-const styles = StyleSheet.create({ atEnd: { position: "absolute", end: 0 } });
+const styles = StyleSheet.create({
+  note: { marginHorizontal: space.small, marginTop: space.small },
+  atEnd: { position: "absolute", end: 0 },
+});
 
 export default Attachments;

@@ -24,15 +24,20 @@ function cancel({ clientId, channelId, files, text, parentId }, file) {
 const UploadControl = ({ message, file, style }) => {
   const progress = useStore(uploadProgressStore, (all) => all[file.key] ?? 0);
   if (!file.key || file.mediaId) return null;
+  // Files go in order, so the first that is missing is the one that failed.
+  const isAtFault =
+    message.status === "failed" &&
+    message.files.find(({ mediaId }) => !mediaId).key === file.key;
 
   return (
     <View style={[styles.centre, style]}>
       <RoundButton
         icon="close"
-        tone="onScrim"
+        fill={isAtFault ? "danger" : undefined}
+        tone={isAtFault ? "onDanger" : "onScrim"}
         label={strings.media.cancelUpload}
         onPress={() => cancel(message, file)}
-        style={styles.disc}
+        style={!isAtFault && styles.disc}
       />
       {message.status === "sending" && <ProgressRing progress={progress} />}
       {progress > 0 && file.type === "video" && (

@@ -63,7 +63,7 @@ const ViewerBars = ({
         {renderArrow(1, "chevron-forward", viewer.next, pages.hasNext)}
       </View>
       <View style={[styles.edge, { paddingTop: insets.top }]}>
-        <View style={[styles.pill, styles.row]}>
+        <View style={[styles.pill, styles.row, styles.head]}>
           <RoundButton
             icon="close"
             label={strings.common.close}
@@ -152,6 +152,7 @@ const stylesFor = ({ radius, size, space }) => ({
     alignItems: "center",
     paddingHorizontal: 2,
   },
+  head: { maxWidth: "100%" },
   titles: { flex: 1, paddingHorizontal: space.tiny },
   words: { paddingHorizontal: space.large, paddingVertical: space.small },
   arrows: {
