@@ -14,7 +14,7 @@ const Attachments = ({ message, tint, onLongPress }) => (
     {attachmentsOf(message)
       .filter(({ type }) => type === "audio")
       .map((note, index) => (
-        <View key={index} style={styles.note}>
+        <View key={index}>
           <VoiceNote attachment={note} message={message} tint={tint} />
           <UploadControl message={message} file={note} style={styles.atEnd} />
         </View>
@@ -23,8 +23,7 @@ const Attachments = ({ message, tint, onLongPress }) => (
 );
 
 const styles = StyleSheet.create({
-  note: { marginHorizontal: space.small, marginTop: space.small },
-  atEnd: { position: "absolute", end: 0 },
+  atEnd: { position: "absolute", end: space.tiny, top: space.small },
 });
 
 export default Attachments;

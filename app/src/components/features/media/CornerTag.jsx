@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { SECOND } from "#protocol/limits";
 import Glyph from "@/components/ui/Glyph";
 import Label from "@/components/ui/Label";
 import { useStyles } from "@/context/theme";
@@ -8,7 +9,8 @@ import { OVER_PICTURE } from "./overPicture";
 
 function wordsFor({ type, state, durationMs }) {
   if (state === "processing") return strings.media.processing;
-  if (type === "video" && durationMs) return formatLength(durationMs);
+  if (type === "video" && durationMs)
+    return formatLength(Math.max(SECOND, durationMs));
   return strings.media.one[type];
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useRetryWhenBack } from "@/hooks/media/useRetryWhenBack";
 import { mediaSource } from "@/services/media/source";
 import { duration } from "@/theme/tokens";
+import { BENEATH_PICTURE } from "./overPicture";
 
 function urlOf({ type, url, thumbnailUrl }, isFull) {
   if (type === "video") return thumbnailUrl;
@@ -37,7 +38,10 @@ const Picture = ({ item, isFull, slot = item.id, onError, ...props }) => {
       transition={beganBlurred && !isFull ? duration.quick : 0}
       draggable={false}
       onError={handleError}
-      style={styles.picture}
+      style={[
+        styles.picture,
+        item.type === "image" && !isFull && styles.backed,
+      ]}
       {...props}
     />
   );
@@ -45,6 +49,7 @@ const Picture = ({ item, isFull, slot = item.id, onError, ...props }) => {
 
 const styles = StyleSheet.create({
   picture: { position: "absolute", inset: 0, pointerEvents: "none" },
+  backed: { backgroundColor: BENEATH_PICTURE },
 });
 
 export default memo(Picture);

@@ -3,3 +3,6 @@ export const OVER_PICTURE = "#000000a6";
 
 /** Around a picture that fills the screen, in either theme. */
 export const BEHIND_PICTURE = "#000000";
+
+/** Beneath a picture's transparent parts: both black and white ink show on it. */
+export const BENEATH_PICTURE = "#868f96";

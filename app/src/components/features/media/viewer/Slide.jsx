@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { strings } from "@/locales";
+import { BENEATH_PICTURE } from "../overPicture";
 import Picture from "../Picture";
 import SlideNote from "./SlideNote";
 import VideoSurface from "./VideoSurface";
@@ -31,7 +32,12 @@ const Slide = ({ item, size, zoom: { scale, x, y }, isCurrent, player }) => {
         testID={isCurrent ? "on-show" : undefined}
         role="img"
         aria-label={one[item.type]}
-        style={[styles.frame, size, zoomed]}
+        style={[
+          styles.frame,
+          item.type !== "video" && styles.backed,
+          size,
+          zoomed,
+        ]}
       >
         {!(isWhole && whole === "loaded") && (
           <Picture item={item} transition={0} />
@@ -60,6 +66,7 @@ const Slide = ({ item, size, zoom: { scale, x, y }, isCurrent, player }) => {
 
 const styles = StyleSheet.create({
   frame: { alignItems: "center", justifyContent: "center" },
+  backed: { backgroundColor: BENEATH_PICTURE },
 });
 
 export default Slide;
