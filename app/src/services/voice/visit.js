@@ -42,8 +42,8 @@ function openAudio() {
     onCommand: (command) => COMMANDS[command](),
     onTick: () => (Date.now() >= closing?.at ? closeAudio() : checkLink()),
     onMicrophoneProblem(microphoneProblem) {
-      voiceChoicesStore.setState({ joinsMuted: true });
       voiceStore.setState({ muted: true, microphoneProblem });
+      voiceChoicesStore.setState({ joinsMuted: true });
     },
   });
   opened.ready.catch(

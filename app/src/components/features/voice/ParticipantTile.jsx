@@ -44,7 +44,11 @@ const ParticipantTile = ({ groupId, person, width, height, onPress }) => {
       >
         <Gradient colors={[colorA, colorB]} />
         <View style={[styles.veil, facts.reconnecting && styles.away]} />
-        <Face person={person} size={Math.max(40, shortSide * 0.35)} />
+        <Face
+          person={person}
+          size={Math.max(40, shortSide * 0.35)}
+          style={styles.face}
+        />
         <View style={[styles.foot, isSmall && styles.smallFoot]}>
           <View style={[styles.chip, isSmall && styles.smallChip]}>
             {state && <Glyph name={MARKS[state]} size={14} tone="onScrim" />}
@@ -78,8 +82,9 @@ const stylesFor = ({ colors, radius, space }) => ({
   veil: {
     position: "absolute",
     inset: 0,
-    backgroundColor: withOpacity(colors.scrim, 0.3),
+    backgroundColor: withOpacity(colors.scrim, 0.4),
   },
+  face: { boxShadow: `0 0 0 2px ${withOpacity(colors.onScrim, 0.7)}` },
   away: { backgroundColor: withOpacity(colors.scrim, 0.7) },
   foot: {
     position: "absolute",

@@ -12,9 +12,10 @@ const QUIET_BELOW = 20;
 const PEAK_FADE = 0.05;
 const TOLERANCE = samplesIn(5);
 
-/** With no quiet frame to cut, delay beyond this is shed from speech, one frame in ten. */
+/** Speech itself is cut only when the excess has waited for a quiet frame: briefly, if it is large. */
 const LOUD_TOLERANCE = samplesIn(40);
-const LOUD_CUT_GAP = 10;
+const LARGE_EXCESS = samplesIn(160);
+const framesToWait = (excess) => (excess > LARGE_EXCESS ? 5 : 30);
 
 /** Decides when each of one speaker's frames is played. All times are positions on the playing clock. */
 export class JitterBuffer {
@@ -23,7 +24,7 @@ export class JitterBuffer {
   #arrivedAt = -Infinity;
   #end = -Infinity;
   #peak = 0;
-  #uncutFrames = 0;
+  #waitedFrames = 0;
 
   /**
    * `position` is where to play the frame, less its first `cut` samples, and null when it is too late.
@@ -66,10 +67,11 @@ export class JitterBuffer {
   }
 
   #cutFor(excess, isQuiet) {
-    const isWorthIt = isQuiet
-      ? excess > TOLERANCE
-      : excess > LOUD_TOLERANCE && this.#uncutFrames >= LOUD_CUT_GAP;
-    this.#uncutFrames = isWorthIt ? 0 : this.#uncutFrames + 1;
+    const isWaiting = !isQuiet && excess > LOUD_TOLERANCE;
+    const isWorthIt = isWaiting
+      ? this.#waitedFrames >= framesToWait(excess)
+      : isQuiet && excess > TOLERANCE;
+    this.#waitedFrames = isWaiting && !isWorthIt ? this.#waitedFrames + 1 : 0;
     return isWorthIt ? Math.min(excess, FRAME_SAMPLES) : 0;
   }
 }
