@@ -119,7 +119,12 @@ async function listenThrough(page, start) {
 
 /** Puts a finger on the microphone. */
 async function holdMicrophone(page) {
-  const box = await button(page, "Record a voice note").boundingBox();
+  const disc = button(page, "Record a voice note");
+  await expect(disc.locator("..")).toHaveCSS(
+    "transform",
+    "matrix(1, 0, 0, 1, 0, 0)",
+  );
+  const box = await disc.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   const session = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
@@ -148,6 +153,13 @@ const recordUntil = (page, seconds) =>
   expect
     .poll(() => secondsOnTimer(page), { intervals: [50] })
     .toBeGreaterThanOrEqual(seconds);
+
+/** Moves the time by which the recorder measures, and leaves timers alone. */
+const skip = (page, ms) =>
+  page.evaluate((skipped) => {
+    const { now } = Date;
+    Date.now = () => now() + skipped;
+  }, ms);
 
 const notes = (page) =>
   page.getByRole("group", { name: "Voice note", exact: true });
@@ -192,7 +204,7 @@ test("a finger cancels one note, sends another that is heard, and locks a third"
   await button(speaking, "Pause recording").tap();
   await expect(speaking.getByRole("img", { name: "Paused" })).toBeVisible();
   const pausedAt = await secondsOnTimer(speaking);
-  await speaking.clock.setSystemTime(Date.now() + 2 * MINUTE);
+  await skip(speaking, 2 * MINUTE);
   await button(speaking, "Resume recording").tap();
   await recordUntil(speaking, pausedAt + 1);
   expect(await secondsOnTimer(speaking)).toBeLessThan(120);
@@ -223,8 +235,6 @@ test("a recording that is cut short by the limit, a change of screen or a lost m
   const draft = page
     .getByRole("group", { name: "Voice note recorder" })
     .getByRole("slider");
-  const skip = async (ms) =>
-    page.clock.setSystemTime((await page.evaluate(() => Date.now())) + ms);
 
   await button(page, "Record a voice note").click();
   await recordUntil(page, 1);
@@ -251,9 +261,9 @@ test("a recording that is cut short by the limit, a change of screen or a lost m
 
   await button(page, "Record a voice note").click();
   await recordUntil(page, 1);
-  await skip(285 * SECOND - SECOND * (await secondsOnTimer(page)));
+  await skip(page, 285 * SECOND - SECOND * (await secondsOnTimer(page)));
   await expect(page.getByText(/\d+ s left/)).toBeVisible();
-  await skip(15 * SECOND);
+  await skip(page, 15 * SECOND);
   await expect(page.getByText("A voice note can last 5 minutes")).toBeVisible();
   await expect(draft).toHaveAttribute("aria-valuetext", "0:00 of 5:00");
   expect(await page.evaluate(() => window.microphone.active)).toBe(false);

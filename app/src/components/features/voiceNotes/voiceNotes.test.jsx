@@ -189,7 +189,7 @@ describe("voice notes on a phone", () => {
     expect(first.source).toEqual({
       uri: SERVER_URL + records[0].url,
       headers: expect.objectContaining({
-        authorization: `Bearer ${SESSION_TOKEN}`,
+        Authorization: `Bearer ${SESSION_TOKEN}`,
       }),
     });
     expect(first.seekTo).toHaveBeenCalledWith(5, 0, 0);
