@@ -38,7 +38,7 @@ const Face = ({ person, size, style }) => {
       {Boolean(person.avatarUrl) && (
         <Image
           testID="avatar"
-          alt=""
+          accessibilityLabel=""
           source={sourceOf(person.avatarUrl)}
           recyclingKey={person.id}
           draggable={false}

@@ -30,7 +30,7 @@ const Picture = ({ item, isFull, slot = item.id, onError, ...props }) => {
     <Image
       key={attempt}
       testID="picture"
-      alt=""
+      accessibilityLabel=""
       source={url ? mediaSource(url) : null}
       placeholder={item.placeholder ? { thumbhash: item.placeholder } : null}
       placeholderContentFit="cover"
