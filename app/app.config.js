@@ -116,7 +116,11 @@ const MEDIA_PLUGINS = [
   ],
   [
     "expo-audio",
-    { microphonePermission: WHY.microphone, enableBackgroundPlayback: false },
+    {
+      microphonePermission: WHY.microphone,
+      enableBackgroundPlayback: false,
+      enableBackgroundRecording: false,
+    },
   ],
   [
     "react-native-audio-api",

@@ -148,12 +148,10 @@ jest.mock("@/services/phone/conversations", () => ({
 }));
 
 // Only the native side is replaced, so the library still builds and checks the widget's tree.
-jest.mock("react-native-android-widget/src/AndroidWidget", () => ({
-  AndroidWidget: {
-    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1 }],
-    drawWidgetById: jest.fn(),
-  },
-}));
+require("react-native").NativeModules.AndroidWidget = {
+  getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1 }],
+  drawWidgetById: jest.fn(),
+};
 
 jest.mock("expo-widgets", () => ({
   createWidget: jest.fn(() => ({ updateSnapshot: jest.fn() })),

@@ -1,4 +1,5 @@
-/** The Notifications list, the decision of what is pushed to whom, and chat bubbles. */
+/** The Notifications list, the decision of what is pushed to whom, and what else phones need of the server. */
+import { addAppLinkRoutes } from "./appLinks.js";
 import { addBubbleRoutes } from "./bubbleRoutes.js";
 import { createBubbles } from "./bubbles.js";
 import { createDevices } from "./devices.js";
@@ -35,6 +36,7 @@ export async function setUp(parts) {
 
   addRoutes({ ...parts, items, settings, devices, missedPushes });
   addBubbleRoutes({ ...parts, bubbles: createBubbles(parts) });
+  addAppLinkRoutes(parts);
   return {
     record: items.record,
     forget: (userId) =>

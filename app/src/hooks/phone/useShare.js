@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import { useCards } from "@/hooks/groups/useCards";
 import { addToTray } from "@/services/media/tray";
+import { appendToDraft } from "@/services/messages/drafts";
 import { openChatsIn } from "@/services/phone/openChats";
 import { shareStore } from "@/store/phone";
 
@@ -18,7 +19,8 @@ export function useShare() {
 
   const shareTo = useCallback(
     ({ id: channelId, groupId }) => {
-      const { files } = shareStore.getState().share;
+      const { text, files } = shareStore.getState().share;
+      if (text) appendToDraft(channelId, text);
       addToTray(channelId, files);
       navigation.replace("Chat", { groupId, channelId });
       shareStore.setState({ share: null });

@@ -61,8 +61,18 @@ export const PushGateway = {
       (await sendWithoutSocket(channelId, { text }, clientId));
 
     const id = idOf(data);
-    await (UNSENT[status]
-      ? systemNotifications.show({ id, title, body: UNSENT[status], data })
-      : systemNotifications.dismiss(id));
+    if (UNSENT[status])
+      return systemNotifications.show({
+        id,
+        title,
+        body: UNSENT[status],
+        data,
+      });
+    // A newer message may have taken its place meanwhile.
+    const shown = (await systemNotifications.list()).find(
+      (one) => one.id === id,
+    );
+    if (shown?.data.clientId === clientId)
+      await systemNotifications.dismiss(id);
   },
 };

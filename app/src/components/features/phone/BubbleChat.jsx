@@ -6,7 +6,7 @@ import { useHeaderInset } from "@/context/page";
 import { useStyles, useTheme } from "@/context/theme";
 import { useBubbleSend } from "@/hooks/phone/useBubble";
 import { strings } from "@/locales";
-import BubbleLine from "./BubbleLine";
+import PlainMessage from "./PlainMessage";
 
 const words = strings.phone;
 
@@ -38,7 +38,7 @@ const BubbleChat = ({ channelId, chat: { channelName, canSend, items } }) => {
           </Label>
         )}
         {items.map((message) => (
-          <BubbleLine key={message.id} {...message} />
+          <PlainMessage key={message.id} {...message} />
         ))}
       </ScrollView>
       <View style={styles.composer}>
