@@ -14,7 +14,7 @@ const MAX_WAITING_PER_PERSON = 50;
 const CLAIM_LIFE = 30 * SECOND;
 const TICK = 5 * SECOND;
 
-/** A file that took a server down this often is given up on. */
+/** One failure proves little: the signal that stops a server also reaches its ffmpeg. */
 const MAX_ATTEMPTS = 3;
 
 export function createConversions({
@@ -76,6 +76,10 @@ export function createConversions({
         await queries.updateClaimed(db, row, {
           attempts: row.attempts - 1,
           claimedUntil: isClosed ? 0 : claimEnd(),
+        });
+      } else if (row.attempts < MAX_ATTEMPTS) {
+        await queries.updateClaimed(db, row, {
+          claimedUntil: clock.now() + TICK,
         });
       } else {
         log.warn({ err: error, mediaId: row.id }, "a conversion failed");

@@ -76,11 +76,19 @@ describe("the conversion queue", { concurrency: 3 }, () => {
     await until(() => storedFiles(server).length === 2, "the original to go");
   });
 
-  it("marks the attachment failed when its conversion does", async (t) => {
+  it("marks the attachment failed when its conversion has failed three times", async (t) => {
     const stalled = await startStalled(t);
-    const { updated } = await sendAndWatch(stalled);
+    const { sent } = await sendAndWatch(stalled);
     stalled.proceed((path) => writeFile(path, "not a video after all"));
-    assert.equal((await updated()).attachments[0].state, "failed");
+    await passTimeUntilSettled(stalled.server, stalled.ada, stalled.record);
+    const changes = () =>
+      stalled.ada.call(
+        "GET",
+        `/channels/${sent.channelId}/changes?since=${sent.revision}`,
+      );
+    const changed = await until(async () => (await changes()).items[0]);
+    assert.equal(changed.attachments[0].state, "failed");
+    assert.equal(stalled.server.parts.files.copyOut.mock.callCount(), 3);
   });
 
   it("takes a conversion up again after a restart", async (t) => {

@@ -104,6 +104,25 @@ describe("pictures", { concurrency: 3 }, () => {
     }
   });
 
+  it("reads grey and 16-bit pictures", async () => {
+    for (const [space, alpha] of [
+      ["b-w"],
+      ["b-w", 0],
+      ["rgb16", 0],
+      ["grey16"],
+    ]) {
+      const picture = (await flag(20, 10, alpha)).toColourspace(space);
+      const { colours } = await quarters(
+        (await served(picture.png().toBuffer())).file,
+      );
+      assert.deepEqual([colours[0][3], colours[3][3]], [255, alpha ?? 255]);
+      assert.ok(
+        colours[0][0] > 60 && colours[0][1] < 160,
+        `${space}: ${colours[0]}`,
+      );
+    }
+  });
+
   it("reads a turned HEIC in Display P3", async () => {
     const { record, file } = await served(heic());
     assert.deepEqual(

@@ -70,6 +70,16 @@ describe("videos and voice notes", { concurrency: 3 }, () => {
       assert.equal((await quarters(picture)).redAt, "top right");
   });
 
+  it("copies a video of a phone's bit rate whole, with its index first", async () => {
+    const grainy =
+      "-f lavfi -i nullsrc=s=640x360:r=10:d=1,noise=alls=100:allf=t";
+    const { first, tracks } = await served(
+      encode(`${grainy} ${H264} -preset ultrafast -qp 1`, "mp4"),
+    );
+    assert.ok(first.sizeBytes > 2_000_000);
+    assert.deepEqual([first.state, tracks[0].nb_frames], ["ready", "10"]);
+  });
+
   it("converts HDR HEVC to 8-bit SDR H.264, and has its poster meanwhile", async () => {
     const hdr =
       "-pix_fmt yuv420p10le -color_trc arib-std-b67 -color_primaries bt2020 -colorspace bt2020nc";

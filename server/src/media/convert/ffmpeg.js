@@ -20,9 +20,10 @@ export const readFrom = (path) => [
 ];
 
 /** An MP4 with its index first, and without tags or chapters, which can hold a location. */
-export const writeMp4 = (path) => [
+export const writeMp4 = (path, roomForIndex) => [
   ["-map_metadata", "-1", "-map_chapters", "-1"],
-  ["-movflags", "+faststart", "-f", "mp4", path],
+  roomForIndex ? ["-moov_size", roomForIndex] : ["-movflags", "+faststart"],
+  ["-f", "mp4", path],
 ];
 
 function explain(error, program) {

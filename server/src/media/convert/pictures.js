@@ -1,5 +1,5 @@
 /** What a picture worker can do. sharp writes sRGB, and no metadata, unless it is asked to. */
-import { readFile, writeFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
@@ -38,15 +38,19 @@ const within = (edge) => ({
   withoutEnlargement: true,
 });
 
-/** The thumbnail and the placeholder of a picture, or of an animation's first frame. */
-export async function preview({ source, scratch }) {
-  const { data, info } = await read(source)
-    .resize(within(THUMBNAIL_EDGE))
+/** Runs a pipeline once, and resolves to a function that starts further ones from its pixels. */
+async function decoded(picture) {
+  const { data, info } = await picture
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height, channels } = info;
-  const small = () => sharp(data, { raw: { width, height, channels } });
+  return () => sharp(data, { raw: { width, height, channels } });
+}
 
+async function previewOf(picture, scratch) {
+  const small = await decoded(
+    picture.resize({ ...within(THUMBNAIL_EDGE), kernel: "cubic" }),
+  );
   const thumbnail = join(scratch, "thumbnail");
   const [tiny] = await Promise.all([
     small()
@@ -59,6 +63,10 @@ export async function preview({ source, scratch }) {
   const hash = rgbaToThumbHash(tiny.info.width, tiny.info.height, tiny.data);
   return { thumbnail, placeholder: Buffer.from(hash).toString("base64") };
 }
+
+/** The thumbnail and the placeholder of a picture, or of an animation's first frame. */
+export const preview = ({ source, scratch }) =>
+  previewOf(read(source), scratch);
 
 export async function animate({ source, target }) {
   const frames = read(source, { animated: true });
@@ -91,18 +99,18 @@ async function prepareAnimation({ source, scratch }, metadata) {
 async function prepareStill({ source, scratch }, metadata) {
   const isHeic = metadata.compression === "hevc";
   const picture = read(isHeic ? await heicToPng(source, metadata) : source);
-  picture.resize(within(MAX_IMAGE_EDGE));
+  const shrunk = await decoded(picture.resize(within(MAX_IMAGE_EDGE)));
 
   // A JPEG has no transparency, and blurs the text of screenshots and drawings.
-  if (metadata.hasAlpha || ["png", "gif"].includes(metadata.format))
-    picture.webp({ quality: 90, effort: 2, smartSubsample: true });
-  else picture.jpeg({ quality: 82 });
+  const encoded =
+    metadata.hasAlpha || ["png", "gif"].includes(metadata.format)
+      ? shrunk().webp({ quality: 90, effort: 2, smartSubsample: true })
+      : shrunk().jpeg({ quality: 82 });
 
-  const { data, info } = await picture.toBuffer({ resolveWithObject: true });
   const file = join(scratch, "file");
-  const [{ thumbnail, placeholder }] = await Promise.all([
-    preview({ source: data, scratch }),
-    writeFile(file, data),
+  const [info, { thumbnail, placeholder }] = await Promise.all([
+    encoded.toFile(file),
+    previewOf(shrunk(), scratch),
   ]);
   return {
     type: "image",

@@ -2,6 +2,7 @@
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { damaged } from "../refusals.js";
+import { copyPicture, roomForIndex } from "./copying.js";
 import {
   ffmpeg,
   isPlainAac,
@@ -26,9 +27,6 @@ const MARK_AS_SDR = "-color_trc bt709 -color_primaries bt709 -colorspace bt709";
 const ENCODE_PICTURE =
   "-c:v libx264 -preset veryfast -crf 23 -maxrate 6M -bufsize 12M -fps_mode vfr";
 const ENCODE_SOUND = "-c:a aac -b:a 128k -ac 2 -ar 48000";
-
-/** Some cameras write their position into the picture track's side messages. */
-const COPY_PICTURE = "-c:v copy -bsf:v filter_units=remove_types=6";
 
 const isHdr = (video) =>
   ["smpte2084", "arib-std-b67"].includes(video.color_transfer);
@@ -68,14 +66,11 @@ function filtersFor(edge, video, pixelFormat) {
   return ["-vf", filters.join(",")];
 }
 
-const pictureArguments = (video) =>
-  playsEverywhere(video)
-    ? COPY_PICTURE.split(" ")
-    : [
-        filtersFor(CONVERTED_EDGE, video, "yuv420p"),
-        ENCODE_PICTURE.split(" "),
-        isHdr(video) ? MARK_AS_SDR.split(" ") : [],
-      ];
+const encodePicture = (video) => [
+  filtersFor(CONVERTED_EDGE, video, "yuv420p"),
+  ENCODE_PICTURE.split(" "),
+  isHdr(video) ? MARK_AS_SDR.split(" ") : [],
+];
 
 const soundArguments = (audio) =>
   !audio || isPlainAac(audio) ? ["-c:a", "copy"] : ENCODE_SOUND.split(" ");
@@ -83,10 +78,9 @@ const soundArguments = (audio) =>
 const onlyTracks = ({ video, audio }) =>
   [video, audio].filter(Boolean).map(({ index }) => ["-map", `0:${index}`]);
 
-const toMp4 = (tracks, target) => [
-  pictureArguments(tracks.video),
-  soundArguments(tracks.audio),
-  writeMp4(target),
+const codecsFor = async (source, { video, audio }) => [
+  playsEverywhere(video) ? await copyPicture(source) : encodePicture(video),
+  soundArguments(audio),
 ];
 
 async function makePoster({ source, scratch, tracks: { video }, pictures }) {
@@ -100,7 +94,7 @@ async function makePoster({ source, scratch, tracks: { video }, pictures }) {
 }
 
 export async function prepareVideo(upload) {
-  const { source, scratch, tracks } = upload;
+  const { source, scratch, size, tracks } = upload;
   const { video, audio, claimedMs } = tracks;
   if (!video.width || !video.height) throw damaged();
   const isCopied = playsEverywhere(video);
@@ -108,7 +102,12 @@ export async function prepareVideo(upload) {
   const file = join(scratch, "file");
 
   // A video that must wait is still read to its end now, so that a broken one is refused at once.
-  const output = isQuick ? toMp4(tracks, file) : "-c copy -f null -".split(" ");
+  const output = isQuick
+    ? [
+        await codecsFor(source, tracks),
+        writeMp4(file, roomForIndex(tracks, size)),
+      ]
+    : "-c copy -f null -".split(" ");
   const reading = measuringPass([readFrom(source), onlyTracks(tracks), output]);
   const poster = makePoster(upload);
   await Promise.allSettled([reading, poster]);
@@ -135,7 +134,8 @@ export async function convertVideo(source, target, signal) {
       readFrom(source),
       onlyTracks(tracks),
       threads,
-      toMp4(tracks, target),
+      await codecsFor(source, tracks),
+      writeMp4(target),
     ],
     options,
   );
