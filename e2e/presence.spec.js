@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from "#protocol/limits";
 import { until } from "#testing";
 import { enter } from "../server/testing/presence.js";
+import { setVisibility } from "./support/chat.js";
 import { button, chatPath } from "./support/steps.js";
 import { DESKTOP, expect, test } from "./support/test.js";
 
@@ -18,15 +19,6 @@ async function pass({ clock, parts }, seconds) {
     );
   }
 }
-
-const setVisibility = (page, value) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, "visibilityState", {
-      value,
-      configurable: true,
-    });
-    document.dispatchEvent(new Event("visibilitychange"));
-  }, value);
 
 const leaveUntouched = (page, ms) =>
   page.evaluate((ms) => {

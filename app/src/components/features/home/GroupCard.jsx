@@ -27,7 +27,8 @@ const GroupCard = ({ card, isCarried, onOpen, onMenu }) => {
   const voiceCount = useVoiceCount(card.id);
   const isOpen = useIsOpenGroup(card.id);
   const lampWords = useLampWords(card.id);
-  const isCrowded = lampWords || (card.endsAt && voiceCount > 0);
+  // A card has room for two lines beside its faces, at the cost of its name's second line.
+  const lineCount = [voiceCount, lampWords, card.endsAt].filter(Boolean).length;
   const hasMenu = !card.staysArchived;
 
   const replaceBrowserMenu = (event) => {
@@ -62,7 +63,7 @@ const GroupCard = ({ card, isCarried, onOpen, onMenu }) => {
           group={card}
           corner={corner}
           hasMenu={hasMenu}
-          nameLines={isCrowded ? 1 : 2}
+          nameLines={lineCount > 1 ? 1 : 2}
           style={styles.face}
         >
           <CardPresence
@@ -70,7 +71,7 @@ const GroupCard = ({ card, isCarried, onOpen, onMenu }) => {
             hereCount={hereCount}
             voiceCount={voiceCount}
           />
-          <TalkLamp card={card} color={ink} />
+          {lineCount < 3 && <TalkLamp card={card} color={ink} />}
           <CampfireLine group={card} color={ink} />
         </CardFace>
       </Touchable>
