@@ -7,9 +7,11 @@ import { request } from "#testing";
 const FIRST_RETRY = 300;
 const SLOWEST_RETRY = 10 * SECOND;
 
+const spread = (wait) => wait * (0.5 + Math.random() / 2);
+
 /**
  * One person in one group, recovering as the app does and no better: it reconnects, resends what was not
- * answered, and fetches only after "ready" or a gap. So whatever the server fails to tell it stays missing.
+ * answered, and fetches only after "ready", a gap or a failed fetch. What the server never tells it stays missing.
  */
 export class Device {
   /** The channel as this device has it, by position less one. */
@@ -24,6 +26,7 @@ export class Device {
   #unanswered = new Map();
   #failures = 0;
   #updateCount = 0;
+  #isStartingOver = false;
   #catchingUp = Promise.resolve();
 
   /** It starts on the first of `urls`, and tries the next after each drop. */
@@ -102,7 +105,7 @@ export class Device {
     this.isOnline = false;
     this.urls.push(this.urls.shift());
     const wait = Math.min(SLOWEST_RETRY, FIRST_RETRY * 2 ** this.#failures++);
-    await (this.heldUntil ?? sleep(wait * (0.5 + Math.random() / 2)));
+    await (this.heldUntil ?? sleep(spread(wait)));
     this.heldUntil = null;
     this.#connect();
   }
@@ -147,9 +150,19 @@ export class Device {
     this.messages[position - 1] = id;
   }
 
-  /** Resolves to nothing on a failure, which the app too leaves to the next "ready" or gap. */
+  /** Resolves to nothing on a failure. One that is the server's makes the device start over a little later. */
   async #fetchItems(path) {
-    return (await this.call("GET", path).catch(() => null))?.body?.items;
+    const answer = await this.call("GET", path).catch(() => null);
+    if (!(answer?.status < 500)) this.#startOverLater();
+    return answer?.body?.items;
+  }
+
+  async #startOverLater() {
+    if (this.#isStartingOver) return;
+    this.#isStartingOver = true;
+    await sleep(spread(SLOWEST_RETRY));
+    this.#isStartingOver = false;
+    if (this.isOnline) this.#handlers.ready();
   }
 
   #catchUp() {

@@ -2,6 +2,8 @@ import { readConfig, SetupError } from "../infra/config.js";
 import { demandEncryption } from "../infra/http/encryption.js";
 import { createServer } from "../main.js";
 
+const STOP_SIGNALS = ["SIGINT", "SIGTERM"];
+
 function explain(error, { host, port }) {
   const advice = {
     EADDRINUSE: `Port ${port} is in use. Set PORT to another.`,
@@ -22,8 +24,11 @@ export async function serve(env = process.env) {
   });
 
   // A second signal finds no listener, and ends the process at once.
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.once(signal, server.close);
+  function stop() {
+    for (const signal of STOP_SIGNALS) process.off(signal, stop);
+    return server.close();
+  }
+  for (const signal of STOP_SIGNALS) process.on(signal, stop);
   if (config.tls) process.on("SIGHUP", server.parts.http.reloadCertificate);
   console.log(`Group Chat Messenger is running at ${url}`);
   return { ...server, url };
