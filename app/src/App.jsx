@@ -20,6 +20,7 @@ import Navigator from "@/navigation/Navigator";
 import { restoreSession } from "@/services/accounts/session";
 import { mediaSource } from "@/services/media/source";
 import { queryClient } from "@/services/queryClient";
+import "@/services/device/sharedCode";
 import "@/services/sync";
 
 const PRELOAD_DELAY = 500;

@@ -34,6 +34,19 @@ async function compress(path) {
   );
 }
 
+/** Expo loads the code that screens share up front. `sharedCode.web.js` fetches it when it is needed. */
+async function deferSharedCode() {
+  const path = join(OUTPUT, "index.html");
+  const page = await readFile(path, "utf8");
+  await writeFile(
+    path,
+    page.replace(
+      /<script src="([^"]*__common[^"]*)" defer><\/script>/,
+      '<meta name="shared-code" content="$1" />',
+    ),
+  );
+}
+
 export const ensureWebApp = () =>
   whenStale({ stamp: "web/.built", inputs: INPUTS }, async () => {
     console.log("Building the web app.");
@@ -42,6 +55,7 @@ export const ensureWebApp = () =>
       ["expo", "export", "--platform", "web", "--output-dir", OUTPUT],
       { cwd: join(ROOT, "app"), env: EXPO_ENV },
     );
+    await deferSharedCode();
     await writeOfflineFiles(OUTPUT);
     const names = await readdir(OUTPUT, { recursive: true });
     await Promise.all(
