@@ -133,7 +133,7 @@ test("a verification request goes through the console to the badge and the notif
   await expect(explorer.getByRole("img", { name: "Verified" })).toBeVisible();
   await button(explorer, /^Café League/).click();
   await expect(inDialog(explorer, "Report this place")).toBeVisible();
-  await inDialog(explorer, "Close").click();
+  await explorer.keyboard.press("Escape");
   await button(explorer, "Join Café League").click();
   await button(explorer, "Group info").click();
   await expect(

@@ -7,6 +7,7 @@ import UnsavedGuard from "@/components/layout/UnsavedGuard";
 import ActionButton from "@/components/ui/ActionButton";
 import FormField from "@/components/ui/FormField";
 import { useTicketPost } from "@/hooks/support/useTickets";
+import { useLeaveOnSuccess } from "@/hooks/useLeaveOnSuccess";
 import { strings } from "@/locales";
 
 const words = strings.support;
@@ -16,7 +17,8 @@ const NewTicketScreen = ({ navigation }) => {
     resolver: zodResolver(newTicket),
     defaultValues: { subject: "", body: "" },
   });
-  const send = useTicketPost("/tickets", ({ id: ticketId }) =>
+  const send = useTicketPost("/tickets");
+  useLeaveOnSuccess(send, ({ id: ticketId }) =>
     navigation.replace("Ticket", { ticketId }),
   );
 

@@ -21,7 +21,7 @@ export const useTicketPost = (path, onDone, meta) =>
     onSuccess(ticket) {
       queryClient.setQueryData(["tickets", ticket.id], ticket);
       queryClient.invalidateQueries({ queryKey: ["tickets"], exact: true });
-      onDone(ticket);
+      onDone?.(ticket);
     },
     meta,
   });
