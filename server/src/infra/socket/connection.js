@@ -12,6 +12,12 @@ export const textFrame = (event) =>
 export const binaryFrame = (bytes) =>
   Buffer.concat(Sender.frame(bytes, BINARY));
 
+/** A ping, and an event with it, since apps cannot see pings and need a sign of life too. */
+export const HEARTBEAT = Buffer.concat([
+  ...Sender.frame(Buffer.alloc(0), { ...TEXT, opcode: 9 }),
+  textFrame({ type: "heartbeat" }),
+]);
+
 const unflushed = [];
 
 /** Everything written to a connection in one turn of the event loop leaves in one system call. */

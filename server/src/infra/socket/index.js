@@ -10,7 +10,7 @@ import { Allowance } from "../allowance.js";
 import { notFound, signedOut, toRefusal } from "../errors.js";
 import { sessionTokenOf } from "../http/credentials.js";
 import { busy, createCapacity } from "./capacity.js";
-import { Connection, textFrame } from "./connection.js";
+import { Connection, HEARTBEAT } from "./connection.js";
 import { createDispatch } from "./dispatch.js";
 
 const MAX_FRAME_BYTES = 512 * 1024;
@@ -19,7 +19,6 @@ const SILENCE_LIMIT = 30 * SECOND;
 
 /** Pings go to a slice of the connections at a time, so that they never arrive as one spike of work. */
 const PING_SLICES = 8;
-const HEARTBEAT = textFrame({ type: "heartbeat" });
 
 function refuseHandshake(stream, refusal) {
   const head = `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}`;
@@ -120,13 +119,8 @@ export function createSockets({
   let pingedCount = 0;
   jobs.every(PING_INTERVAL / (PING_SLICES + 2), function pingNextSlice() {
     for (const connection of slices[pingedCount++ % PING_SLICES]) {
-      if (clock.now() - connection.heardAt > SILENCE_LIMIT) {
-        connection.drop();
-      } else {
-        connection.socket.ping();
-        // Apps cannot see pings, and need a sign of life too.
-        connection.write(HEARTBEAT);
-      }
+      if (clock.now() - connection.heardAt > SILENCE_LIMIT) connection.drop();
+      else connection.write(HEARTBEAT);
     }
   });
 
