@@ -15,7 +15,7 @@ import { createSending } from "./sending.js";
 import { createTicks } from "./ticks.js";
 import { createTyping } from "./typing.js";
 
-export async function setUp(parts) {
+export function setUp(parts) {
   const events = new EventEmitter();
   const present = createPresent(parts);
   const sending = createSending({ ...parts, present, events });
@@ -27,7 +27,7 @@ export async function setUp(parts) {
   const ticks = createTicks(parts);
   const locator = createLocator(parts);
   const marks = createMarks({ ...parts, locator, ticks });
-  const typing = await createTyping(parts);
+  const typing = createTyping(parts);
 
   events.on("sent", locator.remember);
   events.on("sent", ({ authorId, channelId }) =>

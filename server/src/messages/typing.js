@@ -1,20 +1,14 @@
-/** Who is typing where. Every node keeps the list in memory, and tells only its own sockets that have the channel open. */
+/** Who is typing where. Each node with a socket in the group keeps the list in memory, and tells only its own sockets that have the channel open. */
 import { TYPING_LIFE } from "#protocol/messages";
 import { distinct } from "../infra/collections.js";
 import { createPace } from "./pace.js";
 
-const TOPIC = "typing";
 const REST_BETWEEN_UPDATES = 250;
 
-export async function createTyping({
-  bus,
-  clock,
-  log,
-  access,
-  accounts,
-  presence,
-}) {
-  /** Channel id to a map from user id to `{ displayName, cancelLapse }`. */
+const topicOf = (groupId) => `typing:${groupId}`;
+
+export function createTyping({ bus, clock, log, access, accounts, presence }) {
+  /** Channel id to a map from user id to `{ groupId, displayName, cancelLapse }`. */
   const typists = new Map();
 
   async function tellViewers(channelIds) {
@@ -44,12 +38,13 @@ export async function createTyping({
     work: tellViewers,
   });
 
-  function apply({ channelId, userId, displayName }) {
+  function apply({ groupId, channelId, userId, displayName }) {
     const here = typists.get(channelId) ?? new Map();
     here.get(userId)?.cancelLapse();
     if (displayName) {
       const lapse = () => apply({ channelId, userId });
       here.set(userId, {
+        groupId,
         displayName,
         cancelLapse: clock.after(TYPING_LIFE, lapse),
       });
@@ -61,24 +56,46 @@ export async function createTyping({
     pace.add(channelId);
   }
 
-  const unsubscribe = await bus.subscribe(TOPIC, apply);
+  const subscriptions = new Map();
+  access.audience.events.on("enter", (connection, { groupId }) => {
+    if (subscriptions.has(groupId)) return;
+    const report = (error) =>
+      log.error({ err: error }, "could not follow typing");
+    subscriptions.set(
+      groupId,
+      bus.subscribe(topicOf(groupId), apply).catch(report),
+    );
+  });
+  access.audience.events.on("exit", (connection, { groupId, connections }) => {
+    if (connections.size > 0) return;
+    subscriptions
+      .get(groupId)
+      ?.then((unsubscribe) => unsubscribe())
+      .catch(() => {});
+    subscriptions.delete(groupId);
+  });
 
   return {
     async start(userId, channelId) {
-      await access.demand(userId, "message.send", { channelId });
+      const { groupId } = await access.demand(userId, "message.send", {
+        channelId,
+      });
       const { displayName, hidePresence } =
         await accounts.profiles.find(userId);
-      if (!hidePresence) bus.publish(TOPIC, { channelId, userId, displayName });
+      if (!hidePresence)
+        bus.publish(topicOf(groupId), {
+          groupId,
+          channelId,
+          userId,
+          displayName,
+        });
     },
 
     stop(userId, channelId) {
-      if (typists.get(channelId)?.has(userId))
-        bus.publish(TOPIC, { channelId, userId });
+      const typist = typists.get(channelId)?.get(userId);
+      if (typist) bus.publish(topicOf(typist.groupId), { channelId, userId });
     },
 
-    async close() {
-      await unsubscribe();
-      await pace.close();
-    },
+    close: pace.close,
   };
 }

@@ -38,6 +38,7 @@ const Conversation = ({ channel, reading, isAtEnd, onAtEndChange }) => {
         place={place ?? {}}
         run={run ?? {}}
         rows={rows}
+        isSparse={isSparse}
         onAtEndChange={onAtEndChange}
       />
       {!isAtEnd && (

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useRef, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { MINUTE } from "#protocol/limits";
 import { useHeaderInset } from "@/context/page";
 import { rowKeyOf } from "@/hooks/messages/useChatRows";
@@ -27,7 +27,14 @@ const continues = (earlier, later) =>
     LONGEST_PAUSE_IN_RUN;
 
 /** The rows of one visit to a place in the chat, which page both ways around it. */
-const MessageList = ({ channel, place, run, rows, onAtEndChange }) => {
+const MessageList = ({
+  channel,
+  place,
+  run,
+  rows,
+  isSparse,
+  onAtEndChange,
+}) => {
   const listRef = useRef(null);
   const headerInset = useHeaderInset();
   const older = usePaging(channel.id, place.anchor, "older", run.hasOlder);
@@ -38,41 +45,49 @@ const MessageList = ({ channel, place, run, rows, onAtEndChange }) => {
     rows[0].position <= place.unreadAfter + 1 || place.opensAtUnread
       ? rows.find((row) => isUnread(row, place.unreadAfter))
       : undefined;
+  const [startId] = useState(
+    place.opensAtUnread ? firstUnread?.id : place.messageId,
+  );
+
+  // A row's height depends on the one before it, so the oldest waits for its page rather than change in view.
+  const holdsFirst =
+    run.hasOlder && !older.isError && !isSparse && rows[0].id !== startId;
+  const data = useMemo(
+    () => (holdsFirst ? rows.slice(1) : rows),
+    [holdsFirst, rows],
+  );
   const [startIndex] = useState(() =>
-    rows.findIndex((row) =>
-      place.opensAtUnread
-        ? row === firstUnread
-        : row.id && row.id === place.messageId,
-    ),
+    startId ? data.findIndex(({ id }) => id === startId) : -1,
   );
 
   const { autoscrollToBottomThreshold, ...scrolling } = useChatScrolling({
     listRef,
-    rows,
+    rows: data,
     older,
     newer,
     startsAtEnd: startIndex < 0,
     onAtEndChange,
   });
 
-  const renderItem = ({ item, index }) => (
-    <MessageRow
-      message={item}
-      startsDay={
-        dayOf(rows[index - 1]) !== dayOf(item) && (index > 0 || !run.hasOlder)
-      }
-      startsUnread={item === firstUnread}
-      startsRun={!continues(rows[index - 1], item) || item === firstUnread}
-      endsRun={!continues(item, rows[index + 1])}
-      isSought={Boolean(item.id) && item.id === place.messageId}
-    />
-  );
+  const renderItem = ({ item, index }) => {
+    const previous = rows[holdsFirst ? index : index - 1];
+    return (
+      <MessageRow
+        message={item}
+        startsDay={dayOf(previous) !== dayOf(item)}
+        startsUnread={item === firstUnread}
+        startsRun={!continues(previous, item) || item === firstUnread}
+        endsRun={!continues(item, data[index + 1])}
+        isSought={Boolean(item.id) && item.id === place.messageId}
+      />
+    );
+  };
 
   return (
     <FlashList
       ref={listRef}
       testID="messages"
-      data={rows}
+      data={data}
       keyExtractor={rowKeyOf}
       renderItem={renderItem}
       initialScrollIndex={startIndex < 0 ? undefined : startIndex}
