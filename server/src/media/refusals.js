@@ -55,6 +55,11 @@ export const tooManyPixels = refusal(
   "too_large",
   `That picture is too large. The limit is ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
 );
+export const tooManyFrames = refusal(
+  413,
+  "too_large",
+  "That animation has too many large frames. Send it as a video.",
+);
 export const tooLong = refusal(
   413,
   "too_long",

@@ -32,7 +32,11 @@ describe("a refused upload", () => {
   async function assertRefused(file, status, message) {
     const bytes = await file;
     const answer = await attemptUpload(ada, bytes);
-    assert.equal(answer.status, status, `${bytes.subarray(0, 12)}: ${JSON.stringify(answer.body)}`);
+    assert.equal(
+      answer.status,
+      status,
+      `${bytes.subarray(0, 12)}: ${JSON.stringify(answer.body)}`,
+    );
     assert.match(answer.body.error.message, message);
   }
 
@@ -114,6 +118,10 @@ describe("a refused upload", () => {
     for (const at of [16, 20]) png.writeUInt32BE(16_000, at);
     png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
     await assertRefused(png, 413, /250 megapixels/);
+
+    const gif = await encode("-f lavfi -i testsrc=s=16x16:r=25:d=24", "gif");
+    for (const at of [6, 8]) gif.writeUInt16LE(2000, at);
+    await assertRefused(gif, 413, /too many large frames/);
   });
 
   it("takes a video of exactly 100 MB, and not one byte more", async () => {

@@ -4,7 +4,12 @@ import { join } from "node:path";
 import sharp from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 import { MAX_BYTES, MAX_IMAGE_EDGE, MAX_IMAGE_PIXELS } from "#protocol/media";
-import { damaged, tooLarge, tooManyPixels } from "../refusals.js";
+import {
+  damaged,
+  tooLarge,
+  tooManyFrames,
+  tooManyPixels,
+} from "../refusals.js";
 import { gifIsCutOff } from "./cutOff.js";
 import { heicToPng } from "./heic.js";
 
@@ -16,6 +21,9 @@ const PLACEHOLDER_EDGE = 32;
 
 /** An animation with more pixels than this over all its frames waits in the queue. */
 const QUICK_ANIMATION_PIXELS = 8_000_000;
+
+/** A small file can describe hours of work. */
+const MAX_ANIMATION_PIXELS = 2_000_000_000;
 
 const ANIMATION_ENCODINGS = {
   gif: { effort: 1, keepDuplicateFrames: true },
@@ -80,6 +88,7 @@ export async function animate({ source, target }) {
 async function prepareAnimation({ source, scratch }, metadata) {
   const { format, width, height, pages, delay } = metadata;
   const file = join(scratch, "file");
+  if (width * height * pages > MAX_ANIMATION_PIXELS) throw tooManyFrames();
   const isQuick = width * height * pages <= QUICK_ANIMATION_PIXELS;
   if (isQuick) await animate({ source, target: file });
 

@@ -8,6 +8,7 @@ import RoundButton from "@/components/ui/RoundButton";
 import { useStyles } from "@/context/theme";
 import { LOCK_DISTANCE } from "@/hooks/voiceNotes/useRecordGesture";
 import { strings } from "@/locales";
+import { claimTouches } from "@/services/voiceNotes/claimTouches";
 
 const words = strings.voiceNotes;
 
@@ -37,7 +38,12 @@ const RecordDisc = ({ gesture, isHeld, isReadyToSend, onActivate }) => {
   const activate = (event) => event?.nativeEvent?.detail || onActivate();
 
   return (
-    <View testID="record-disc" style={styles.anchor} {...gesture.handlers}>
+    <View
+      ref={claimTouches}
+      testID="record-disc"
+      style={styles.anchor}
+      {...gesture.handlers}
+    >
       {isHeld && (
         <View style={styles.lock}>
           <Glyph name="lock-closed-outline" size={20} />
