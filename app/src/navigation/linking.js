@@ -1,6 +1,7 @@
 import * as Linking from "expo-linking";
 import { APP_SCHEME, SIGN_IN_RETURN } from "#protocol/links";
 import { receiveShare } from "@/services/phone/incomingShare";
+import { getLaunchUrl } from "@/services/phone/launchUrl";
 import { whenUnlocked } from "@/store/lock";
 import { ROUTES } from "./routes";
 
@@ -26,7 +27,7 @@ export const linking = {
   filter: (url) =>
     !url.startsWith(SIGN_IN_RETURN.phone) &&
     !url.includes("expo-development-client"),
-  getInitialURL: () => admit(Linking.getLinkingURL()),
+  getInitialURL: async () => admit(await getLaunchUrl()),
   subscribe(open) {
     const subscription = Linking.addEventListener("url", ({ url }) =>
       admit(url).then(open),

@@ -27,6 +27,7 @@ jest.mock("expo-linking", () => {
   return {
     ...jest.requireActual("expo-linking"),
     getLinkingURL: jest.fn(() => null),
+    getInitialURL: jest.fn(async () => null),
     addEventListener(type, listener) {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
@@ -147,7 +148,8 @@ describe("sharing", () => {
       { shareType: "url", value: "https://example.com/map" },
       { shareType: "image", value: photo, mimeType: "image/jpeg" },
     );
-    Linking.getLinkingURL.mockReturnValueOnce(SHARE);
+    if (isAndroid) Linking.getInitialURL.mockResolvedValueOnce(SHARE);
+    else Linking.getLinkingURL.mockReturnValueOnce(SHARE);
     launch();
     await press("#general, Trip");
 

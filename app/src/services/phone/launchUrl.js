@@ -1,0 +1,2 @@
+/** The link that started the app. */
+export { getLinkingURL as getLaunchUrl } from "expo-linking";
