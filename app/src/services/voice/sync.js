@@ -1,5 +1,5 @@
 import { strings } from "@/locales";
-import { roomsStore } from "@/store/voice";
+import { lampsStore, roomsStore } from "@/store/voice";
 import { getCards } from "../groups/cards";
 import { whileSignedIn } from "../lifecycle";
 import { navigationRef } from "../navigationRef";
@@ -30,6 +30,9 @@ socket.on("voice.nudge", ({ groupId, person, isInRoom }) => {
 const catchUp = () => refreshLamps().catch(() => {});
 socket.on("ready", catchUp);
 socket.on("group.updated", catchUp);
+socket.on("members.updated", ({ groupId }) => {
+  if (lampsStore.getState()[groupId]) catchUp();
+});
 socket.on("group.removed", ({ groupId }) =>
   roomsStore.setState({ [groupId]: undefined }),
 );
