@@ -4,7 +4,7 @@ import { touch } from "./support/pictures.js";
 import { button, chatPath, field, messageTexts, say } from "./support/steps.js";
 import { DESKTOP, expect, test } from "./support/test.js";
 
-test("acceptance 3, reply: two people type, mention, reply, react, edit and delete", async ({
+test("two people type, mention, reply, react, edit and delete", async ({
   open,
   server,
 }) => {

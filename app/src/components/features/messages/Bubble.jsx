@@ -19,6 +19,7 @@ const Bubble = ({ message, isMine, startsRun, endsRun }) => {
   const { tint } = useChat();
   const mentionsMe = message.mentions.includes(useMyId());
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [message.id]);
+  const width = pictureWidth(message);
   const isCollapsed = useIsBlocked(message.authorId) && !isRevealed;
 
   if (message.deletedAt || isCollapsed)
@@ -44,7 +45,7 @@ const Bubble = ({ message, isMine, startsRun, endsRun }) => {
       style={[
         styles.bubble,
         endsRun && (isMine ? styles.myTail : styles.theirTail),
-        { width: pictureWidth(message) || undefined },
+        width > 0 && { width, maxWidth: "100%" },
       ]}
     >
       {isMine && <Gradient colors={tint.fill} />}

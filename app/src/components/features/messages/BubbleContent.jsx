@@ -71,11 +71,13 @@ const BubbleContent = ({ message, tint, showsName }) => {
         }
       >
         {parts.length > 0 && (
-          <RichText parts={parts} mentioned={message.mentioned} look={look} />
+          <View style={styles.words}>
+            <RichText parts={parts} mentioned={message.mentioned} look={look} />
+            {inviteCodes.map((code) => (
+              <InviteCard key={code} code={code} />
+            ))}
+          </View>
         )}
-        {inviteCodes.map((code) => (
-          <InviteCard key={code} code={code} />
-        ))}
         <Reactions message={message} look={look} />
         <Stamp
           message={message}
@@ -104,6 +106,7 @@ const stylesFor = ({ radius, space }) => ({
     paddingHorizontal: space.small,
     paddingVertical: space.small - 2,
   },
+  words: { flexShrink: 1, maxWidth: "100%" },
   bodyBelow: { paddingTop: 3 },
   overPicture: {
     position: "absolute",

@@ -26,6 +26,7 @@ const BubbleLine = ({ message, startsRun, endsRun }) => {
   const openMenu = () => hasActions && openDialog({ kind: "menu", message });
   const hold = useMessageHold(message);
   const replaceContextMenu = (event) => {
+    if (event.target.closest("a")) return;
     event.preventDefault();
     openMenu();
   };

@@ -86,9 +86,6 @@ const InviteCard = ({ code }) => {
 
 const stylesFor = ({ colors, radius, space }) => ({
   card: {
-    flexGrow: 1,
-    width: 250,
-    maxWidth: "100%",
     minHeight: 125,
     justifyContent: "center",
     gap: space.small,

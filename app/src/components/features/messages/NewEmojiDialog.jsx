@@ -32,7 +32,7 @@ const NewEmojiDialog = ({ groupId, picture, onClose }) => {
       onClose={onClose}
     >
       <Image
-        alt=""
+        accessibilityLabel=""
         source={mediaSource(picture.thumbnailUrl ?? picture.url)}
         contentFit="contain"
         style={styles.preview}

@@ -54,7 +54,7 @@ const RichText = ({ parts, mentioned, look }) => {
 };
 
 const stylesFor = ({ radius, space }) => ({
-  text: { flexShrink: 1, maxWidth: "100%", gap: space.tiny },
+  text: { gap: space.tiny },
   block: { padding: space.small, borderRadius: radius.nested },
 });
 
