@@ -1,8 +1,14 @@
-/** The sound of drafts, out of the cache that the system may empty. */
+/** The sound of drafts, out of the cache that the system may empty. Each server has its own folder. */
 import { Directory, File, Paths } from "expo-file-system";
+import { sessionStore } from "@/store/session";
 import { discardFile } from "../media/deviceFiles";
 
-const folder = () => new Directory(Paths.document, "voice-notes");
+const folder = () =>
+  new Directory(
+    Paths.document,
+    "voice-notes",
+    sessionStore.getState().serverUrl.replace(/\W/g, "_"),
+  );
 const fileOf = (key) => new File(folder(), `${key}.m4a`);
 
 export const RECORDED_MIME = "audio/mp4";
@@ -19,3 +25,9 @@ export const findDraftFile = async ({ key }) =>
   fileOf(key).exists ? fileOf(key).uri : null;
 
 export const dropDraftFile = async ({ uri }) => discardFile(uri);
+
+export async function dropDraftFilesExcept(drafts) {
+  const wanted = drafts.map(({ key }) => fileOf(key).name);
+  const files = folder().exists ? folder().list() : [];
+  for (const file of files) if (!wanted.includes(file.name)) file.delete();
+}

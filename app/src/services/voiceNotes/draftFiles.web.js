@@ -1,5 +1,5 @@
 /** The sound of drafts in IndexedDB, since a `blob:` URL dies with its tab. */
-import { createStore, del, get, set } from "idb-keyval";
+import { createStore, del, delMany, get, keys, set } from "idb-keyval";
 import { blobAt, discardFile } from "../media/deviceFiles.web";
 
 const store = createStore("voice-notes", "drafts");
@@ -19,4 +19,9 @@ export async function findDraftFile({ key }) {
 export async function dropDraftFile({ key, uri }) {
   discardFile(uri);
   await del(key, store);
+}
+
+export async function dropDraftFilesExcept(drafts) {
+  const isStray = (key) => !drafts.some((draft) => draft.key === key);
+  await delMany((await keys(store)).filter(isStray), store);
 }

@@ -5,6 +5,7 @@ import { accountStorage } from "../accountStorage";
 import { queueMessage } from "../messages/outbox";
 import {
   dropDraftFile,
+  dropDraftFilesExcept,
   findDraftFile,
   keepDraftFile,
   RECORDED_MIME,
@@ -50,14 +51,16 @@ export const sendDraft = (channelId, fields) =>
 export const discardDraft = (channelId) => takeDraft(channelId);
 
 export async function loadDrafts() {
-  for (const [channelId, draft] of await accountStorage.list(STORAGE)) {
+  const stored = await accountStorage.list(STORAGE);
+  for (const [channelId, draft] of stored) {
     const uri = await findDraftFile(draft);
     if (uri) show(channelId, { ...draft, uri });
   }
+  // Such as those of an account whose sign-in was ended from elsewhere.
+  await dropDraftFilesExcept(stored.map(([, draft]) => draft));
 }
 
 export async function unloadDrafts({ isLeaving }) {
-  const drafts = Object.values(noteDraftsStore.getState()).filter(Boolean);
   noteDraftsStore.setState({}, true);
-  if (isLeaving) await Promise.all(drafts.map(dropDraftFile));
+  if (isLeaving) await dropDraftFilesExcept([]);
 }

@@ -134,7 +134,10 @@ describe("voice notes on a phone", () => {
 
     await unloadDrafts({ isLeaving: false });
     await seeComposer();
+    const [kept] = disk.keys();
+    disk.set(kept.replace(".m4a", "-stray.m4a"), Buffer.from("someone else's"));
     await loadDrafts();
+    expect([...disk.keys()]).toEqual([kept]);
     await press("Play voice note");
     expect(devices.players.at(-1).source.uri).toMatch(
       /^file:\/\/\/documents\/.*\.m4a$/,
