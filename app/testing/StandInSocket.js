@@ -84,6 +84,7 @@ export class StandInSocket {
               { channelId: world.channel.id, revision: world.messages.length },
             ],
             goneIds: [],
+            resetIds: [],
           },
         ];
       case "presence.set":

@@ -232,7 +232,7 @@ describe("replies, mentions and changes", () => {
     );
   });
 
-  it("refuses every change once a campfire has ended", async () => {
+  it("refuses every change but a deletion once a campfire has ended", async () => {
     const endsAt = new Date(server.clock.now() + 2 * HOUR).toISOString();
     const { ben, channelId } = await place({ isCampfire: true, endsAt });
     const message = await ben.post(channelId, "last words");
@@ -244,7 +244,7 @@ describe("replies, mentions and changes", () => {
     ];
     assert.deepEqual(
       await Promise.all(attempts.map(statusOf)),
-      [403, 403, 403],
+      [403, 200, 403],
     );
   });
 });

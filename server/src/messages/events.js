@@ -62,7 +62,8 @@ export function addEvents({ sockets, sending, history, marks, typing }) {
       const goneIds = cursors
         .map(({ channelId }) => channelId)
         .filter((channelId) => !shown.has(channelId));
-      connection.send({ type: "channel.heads", heads, goneIds });
+      const resetIds = await history.findDiverged(cursors, heads);
+      connection.send({ type: "channel.heads", heads, goneIds, resetIds });
     },
   });
 }

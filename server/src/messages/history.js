@@ -99,6 +99,26 @@ export function createHistory({ db, access, present }) {
       };
     },
 
+    /** The channels in which a client holds what this server does not, as after a restore from a backup. */
+    async findDiverged(cursors, heads) {
+      const revisions = new Map(
+        heads.map(({ channelId, revision }) => [channelId, revision]),
+      );
+      const shown = cursors.filter(({ channelId }) => revisions.has(channelId));
+      const stored = await queries.listPositions(
+        db,
+        shown.map(({ messageId }) => messageId).filter(Boolean),
+      );
+      const storedIds = new Set(stored.map(({ id }) => id));
+      return shown
+        .filter(
+          ({ channelId, messageId, revision }) =>
+            revision > revisions.get(channelId) ||
+            (messageId && !storedIds.has(messageId)),
+        )
+        .map(({ channelId }) => channelId);
+    },
+
     /** Where each of a client's cached channels stands. One that it may no longer see is left out. */
     heads: (userId, cursors) =>
       queries.listVisibleHeads(

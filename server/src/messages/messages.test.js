@@ -139,6 +139,20 @@ describe("messages", () => {
     );
   });
 
+  it("tells a client that holds what the server lacks to start the channel again", async () => {
+    const { ada, channelId, link } = await place();
+    const { id } = await ada.post(channelId, "kept");
+    for (const [messageId, revision, expected] of [
+      [id, 1, []],
+      [id, 2, [channelId]],
+      [newId(), 1, [channelId]],
+    ]) {
+      link.events.length = 0;
+      link.emit("resume", { cursors: [{ channelId, messageId, revision }] });
+      assert.deepEqual((await link.expect("channel.heads")).resetIds, expected);
+    }
+  });
+
   it("counts unread from joining, without one's own, up to 100, and never moves a mark back", async () => {
     const { ada, ben, group, channelId, link } = await place();
     const unread = async (person) =>

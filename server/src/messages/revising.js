@@ -45,7 +45,7 @@ export function createRevising({ db, clock, media, revise }) {
 
   const remove = (userId, messageId) =>
     erase(messageId, ({ authorId, channelId, kind }, groupAccess) => {
-      const action = authorId === userId ? "message.send" : "message.moderate";
+      const action = authorId === userId ? "channel.view" : "message.moderate";
       groupAccess.demand(userId, action, { channelId });
       if (kind !== "user") throw forbidden();
     });

@@ -56,6 +56,14 @@ export const cachedChannelIds = () => [
 export const forgetHistory = (channelId) =>
   queryClient.removeQueries({ queryKey: keyOf(channelId) });
 
+/** For a channel whose server has gone back in time. An open chat fetches it again. */
+export function resetHistory(channelId) {
+  const queryKey = keyOf(channelId);
+  heads.delete(channelId);
+  queryClient.removeQueries({ queryKey, type: "inactive" });
+  queryClient.resetQueries({ queryKey });
+}
+
 /** Lets go of the pages that a reader scrolled through. */
 export const shortenHistory = (channelId) =>
   update(keyOf(channelId), withOnlyNewest);
@@ -152,5 +160,7 @@ export function receiveMessage(message, { isNew } = {}) {
       ? { ...withMessages(run, [message]), revision }
       : undefined,
   );
+  if (!queryClient.getQueryCache().find({ queryKey })?.isActive())
+    shortenHistory(channelId);
   return catchUp(channelId, revision);
 }

@@ -10,12 +10,18 @@ import {
   forgetHistory,
   getHistory,
   receiveMessage,
+  resetHistory,
 } from "./history";
 import { markFailed, removeFromOutbox, resendOutbox } from "./outbox";
 import { renamePeople } from "./people";
-import { advanceTicks } from "./ticks";
+import { advanceTicks, resetTicks } from "./ticks";
 import { showTypists } from "./typing";
-import { applyReadMark, countDeletion, countMessage } from "./unread";
+import {
+  applyReadMark,
+  countDeletion,
+  countMessage,
+  sendReadMarks,
+} from "./unread";
 
 function resume() {
   const cursors = cachedChannelIds().map((channelId) => {
@@ -32,6 +38,7 @@ function resume() {
 socket.on("ready", () => {
   resume();
   resendOutbox();
+  sendReadMarks();
   refreshCustomEmoji();
   refreshCards().then(fetchUnread);
 });
@@ -40,8 +47,10 @@ socket.on("ready", () => {
 socket.on("group.updated", resume);
 socket.on("group.removed", resume);
 
-socket.on("channel.heads", ({ heads, goneIds }) => {
+socket.on("channel.heads", ({ heads, goneIds, resetIds }) => {
   goneIds.forEach(forgetHistory);
+  resetIds.forEach(resetHistory);
+  resetIds.forEach(resetTicks);
   for (const { channelId, revision } of heads)
     catchUp(channelId, revision).then(() => confirmDelivery(channelId));
 });

@@ -28,6 +28,9 @@ export const advanceTicks = (
     readCounts: { ...ticks.readCounts, ...readCounts },
   }));
 
+export const resetTicks = (channelId) =>
+  queryClient.setQueryData(ticksKey(channelId), NONE);
+
 /** `from` is the first position whose readers are wanted. After a failure the known ticks stand. */
 export const refreshTicks = (channelId, from) =>
   api.get(`/channels/${channelId}/ticks`, { params: { from } }).then(

@@ -2,6 +2,7 @@
 import { UNREAD_CAP } from "#protocol/limits";
 import { myId } from "@/store/session";
 import { getCards, refreshCards, updateChannel } from "../groups/cards";
+import { whileSignedIn } from "../lifecycle";
 import { socket } from "../socket/socket";
 import { getHistory } from "./history";
 
@@ -69,13 +70,27 @@ export function applyReadMark(mark) {
     refreshCards();
 }
 
+/** By channel id: the furthest message that is read, until there is a link to say so on. */
+const unsent = new Map();
+
+whileSignedIn({ stop: () => unsent.clear() });
+
+export function sendReadMarks() {
+  for (const [channelId, { id: messageId }] of unsent)
+    if (socket.send("read", { channelId, messageId })) unsent.delete(channelId);
+}
+
 /** A count that only the server can give follows with its `read.updated`. */
 export function markRead(message) {
-  const { id: messageId, channelId, position } = message;
+  const { channelId, position } = message;
   const channel = findChannel(message);
   if (
-    position > channel?.readPosition &&
-    socket.send("read", { channelId, messageId })
+    !channel ||
+    position <=
+      Math.max(channel.readPosition, unsent.get(channelId)?.position ?? 0)
   )
-    recount(channel, position);
+    return;
+  unsent.set(channelId, message);
+  sendReadMarks();
+  recount(channel, position);
 }

@@ -70,6 +70,26 @@ it("replies by a swipe, and by the menu that a hold opens", async () => {
   await waitFor(() => expect(world.messages[1]?.parentId).toBe(original.id));
 });
 
+it("starts a chat again when the server has gone back in time", async () => {
+  const world = createWorld();
+  for (const text of ["kept", "lost", "lost too"])
+    world.store(world.friend, { text });
+  await renderChat(world);
+  await screen.findByText("lost too");
+
+  world.messages.length = 1;
+  world.store(world.friend, { text: "since" });
+  const channelId = world.channel.id;
+  hear({
+    type: "channel.heads",
+    heads: [{ channelId, revision: 2 }],
+    goneIds: [],
+    resetIds: [channelId],
+  });
+  await screen.findByText("since");
+  expect(screen.queryByText("lost too")).toBeNull();
+});
+
 it("shows a count of readers in a group of more than 50", async () => {
   const world = createWorld();
   world.card.memberCount = 51;

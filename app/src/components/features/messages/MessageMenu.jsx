@@ -79,7 +79,7 @@ const MessageMenu = ({ message, card, channel, onClose }) => {
         />
       )}
       {!isMine && <BlockRow person={message.author} onDone={onClose} />}
-      {(isMine ? mayWrite : may("message.moderate")) && (
+      {may(isMine ? "channel.view" : "message.moderate") && (
         <Row
           icon="trash-outline"
           title={words.remove}
