@@ -8,12 +8,15 @@ import RoundButton from "@/components/ui/RoundButton";
 import { useStyles } from "@/context/theme";
 import { LOCK_DISTANCE } from "@/hooks/voiceNotes/useRecordGesture";
 import { strings } from "@/locales";
-import { claimTouches } from "@/services/voiceNotes/claimTouches";
+import { holdStill } from "@/services/home/holdStill";
 
 const words = strings.voiceNotes;
 
 /** Large enough to show around the thumb that holds it. */
 const HELD_SCALE = 1.4;
+
+/** Or Chromium takes a quick slide for a fling, and spends the next tap on stopping it. */
+const claimTouches = (node) => void (node && holdStill(node, () => true));
 
 /** The microphone, which swells and follows the finger that holds it, and then becomes Send. */
 const RecordDisc = ({ gesture, isHeld, isReadyToSend, onActivate }) => {
