@@ -6,7 +6,7 @@ import { useChatRows } from "@/hooks/messages/useChatRows";
 import { useChatUpkeep } from "@/hooks/messages/useChatUpkeep";
 import { strings } from "@/locales";
 import JumpButton from "./JumpButton";
-import MessageList from "./MessageList";
+import Timeline from "./Timeline";
 
 /** Fewer messages than this may not fill the screen, so older ones could not be added without a jump. */
 const SCREENFUL = 30;
@@ -32,7 +32,7 @@ const Conversation = ({ channel, reading, isAtEnd, onAtEndChange }) => {
 
   return (
     <View style={styles.fill}>
-      <MessageList
+      <Timeline
         key={`${place?.visit} ${isSparse}`}
         channel={channel}
         place={place ?? {}}

@@ -27,14 +27,7 @@ const continues = (earlier, later) =>
     LONGEST_PAUSE_IN_RUN;
 
 /** The rows of one visit to a place in the chat, which page both ways around it. */
-const MessageList = ({
-  channel,
-  place,
-  run,
-  rows,
-  isSparse,
-  onAtEndChange,
-}) => {
+const Timeline = ({ channel, place, run, rows, isSparse, onAtEndChange }) => {
   const listRef = useRef(null);
   const headerInset = useHeaderInset();
   const older = usePaging(channel.id, place.anchor, "older", run.hasOlder);
@@ -113,4 +106,4 @@ const MessageList = ({
   );
 };
 
-export default MessageList;
+export default Timeline;
