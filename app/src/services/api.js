@@ -14,7 +14,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Emits "refused" when the server no longer accepts this sign-in. */
+/** Emits "refused" when the server no longer accepts this sign-in, and "unanswered" when a read fails on the way. */
 export const apiEvents = mitt();
 
 export const api = axios.create({ timeout: REQUEST_TIMEOUT });
@@ -45,7 +45,10 @@ api.interceptors.response.use(
   (response) => response.data,
   (error) => {
     if (axios.isCancel(error)) throw error;
-    if (error.response?.status === 401) apiEvents.emit("refused");
+    const { config, response } = error;
+    if (response?.status === 401) apiEvents.emit("refused");
+    if (config?.method === "get" && !(response?.status < 500))
+      apiEvents.emit("unanswered");
     throw toApiError(error);
   },
 );

@@ -1,6 +1,12 @@
-import { groupBy } from "../infra/collections.js";
+import { distinct, groupBy } from "../infra/collections.js";
 import { notFound } from "../infra/errors.js";
 import * as queries from "./queries.js";
+
+/** No send that was allowed under the old access may commit after the change. In id order, as sends lock. */
+async function outwaitSends(tx, changes) {
+  for (const channelId of distinct(changes.flatMap(({ lost }) => lost)).sort())
+    await queries.lockChannel(tx, channelId);
+}
 
 /** Keeps one row of marks for exactly the channels that each member can see. */
 async function alignMarks(tx, changes) {
@@ -44,6 +50,7 @@ export const createChange =
 
         const after = await cache.read(tx, groupId);
         const changes = [...after.changesSince(before)];
+        await outwaitSends(tx, changes);
         await alignMarks(tx, changes);
         return { result, after, changes };
       });

@@ -58,6 +58,14 @@ export const lockGroup = (tx, groupId) =>
     .returning("id")
     .executeTakeFirst();
 
+/** Waits for the channel's sends in progress, and holds back new ones until the transaction ends. */
+export const lockChannel = (tx, channelId) =>
+  tx
+    .updateTable("channels")
+    .set((eb) => ({ lastPosition: eb.ref("lastPosition") }))
+    .where("id", "=", channelId)
+    .execute();
+
 export const raiseVersion = (tx, groupId) =>
   tx
     .updateTable("groups")

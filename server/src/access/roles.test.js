@@ -25,6 +25,8 @@ const SPENDS = { spends: true };
 /** The route takes a credential of its own, which nobody here has; a session must not stand in for it. */
 const OWN_CREDENTIAL = [[], { refusals: [400, 401, 403, 404] }];
 
+const NOT_SET_UP = [[], { refusals: [404] }];
+
 const sending = (body, options) => ({ body, ...options });
 const withOwnUpload = (fields) => async (scene, person) => ({
   ...fields,
@@ -36,6 +38,8 @@ const bystander = (scene) => ({ userId: scene.bystander.id });
 /** Who may make the call, and how it is made. `ids` swaps what a path's `:name` stands for. */
 const ROUTES = {
   "GET /health": [ANYONE],
+  "GET /.well-known/assetlinks.json": NOT_SET_UP,
+  "GET /.well-known/apple-app-site-association": NOT_SET_UP,
   "POST /auth/provider/accounts": [
     ANYONE,
     sending(() => ({

@@ -1,7 +1,10 @@
 /** Deleting an account, and its traces in every area. */
-import { MINUTE } from "#protocol/limits";
+import { MINUTE, SECOND } from "#protocol/limits";
 import { deletion } from "#protocol/schemas/accounts";
 import { clearSessionCookie } from "../infra/http/credentials.js";
+
+/** Erasing thousands of messages takes longer than the app waits for an answer, so it goes on behind it. */
+const LONGEST_WAIT = 5 * SECOND;
 
 export function setUpAccountDeletion(parts) {
   const { http, clock, jobs, log, accounts, groups, media, messages } = parts;
@@ -39,9 +42,13 @@ export function setUpAccountDeletion(parts) {
       await accounts.standing.erase(userId, withContent);
       clearSessionCookie(reply);
       // The account is gone whatever happens here, so a failure is left to the second pass.
-      await removeTraces({ userId, withContent }).catch((error) =>
+      const removal = removeTraces({ userId, withContent }).catch((error) =>
         log.error({ err: error }, "could not remove an account's traces"),
       );
+      await Promise.race([
+        removal,
+        new Promise((resolve) => clock.after(LONGEST_WAIT, resolve)),
+      ]);
     },
   });
 }

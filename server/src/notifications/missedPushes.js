@@ -19,13 +19,22 @@ export const createMissedPushes =
   async (userId, since) => {
     const now = clock.now();
     const after = Math.max(since ? Date.parse(since) : 0, now - DAY);
-    const [chosen, ...unread] = await Promise.all([
+    const [chosen, recent, mentioning] = await Promise.all([
       settings.of(userId),
       queries.listRecentUnread(db, userId, { ...BOUNDS, after }),
       queries.listUnreadMentions(db, userId, { ...BOUNDS, after }),
     ]);
-    const ids = distinct(unread.flat().map(({ id }) => id));
-    const allNews = await newsOfMessages(db, await messages.listByIds(ids));
+    const ids = distinct([...recent, ...mentioning].map(({ id }) => id));
+    // A mention that an edit added has no item, and notifies nobody.
+    const notifiedIds = new Set(mentioning.map(({ id }) => id));
+    const asSent = (message) =>
+      message.editedAt && !notifiedIds.has(message.id)
+        ? { ...message, mentions: [] }
+        : message;
+    const allNews = await newsOfMessages(
+      db,
+      (await messages.listByIds(ids)).map(asSent),
+    );
 
     const items = allNews
       .filter((one) => shouldPush(one, { userId, settings: chosen }))

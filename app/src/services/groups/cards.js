@@ -34,27 +34,23 @@ export const watchCards = (onChange) =>
         onChange(),
     );
 
-let refreshing = null;
-let isOutdated = false;
+let lastFetch = Promise.resolve();
+let nextFetch = null;
 
 /** Resolves once the cards are as new as this call. Calls made during a fetch share one more after it. */
 export function refreshCards() {
-  isOutdated = true;
-  refreshing ??= (async () => {
+  nextFetch ??= lastFetch = lastFetch.then(async () => {
     await queryClient.cancelQueries({ queryKey });
-    while (isOutdated) {
-      isOutdated = false;
-      await queryClient.prefetchQuery({ ...cardsQuery, staleTime: 0 });
-    }
-    refreshing = null;
-  })();
-  return refreshing;
+    nextFetch = null;
+    await queryClient.prefetchQuery({ ...cardsQuery, staleTime: 0 });
+  });
+  return nextFetch;
 }
 
 /** Changes the cached cards in place. A fetch under way may predate the change, so it is repeated. */
 export function updateCards(change) {
   queryClient.setQueryData(queryKey, (cards) => cards && change(cards));
-  if (refreshing || queryClient.isFetching({ queryKey })) refreshCards();
+  if (queryClient.isFetching({ queryKey })) refreshCards();
 }
 
 /** Shows `change` at once, and keeps it showing until `saving` has settled. It must be safe to repeat. */

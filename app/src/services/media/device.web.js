@@ -3,3 +3,6 @@ export const hasCamera = matchMedia("(pointer: coarse)").matches;
 
 /** No page may open a browser's settings, so the dialog describes the way there. */
 export const openPermissionSettings = null;
+
+/** The server has the browser clear its cache, in its answer to signing out. */
+export const forgetCachedPictures = async () => {};

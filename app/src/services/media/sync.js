@@ -1,4 +1,6 @@
+import { whileSignedIn } from "../lifecycle";
 import { socket } from "../socket/socket";
+import { forgetCachedPictures } from "./device";
 import { refreshGallery } from "./gallery";
 
 function followMessage({ message: { channelId, attachments, deletedAt } }) {
@@ -8,3 +10,5 @@ function followMessage({ message: { channelId, attachments, deletedAt } }) {
 socket.on("message.new", followMessage);
 socket.on("message.updated", followMessage);
 socket.on("ready", () => refreshGallery());
+
+whileSignedIn({ stop: forgetCachedPictures });

@@ -44,6 +44,10 @@ socket.on("message.updated", ({ message }) =>
   refreshItemsIf(({ messageId }) => messageId === message.id),
 );
 
+socket.on("person.updated", ({ person }) =>
+  refreshItemsIf(({ detail }) => detail?.author?.id === person.id),
+);
+
 socket.on("read.updated", ({ channelId }) =>
   refreshItemsIf((item) => item.channelId === channelId && !item.read),
 );

@@ -21,6 +21,10 @@ let hasNetwork = true;
 let failures = 0;
 let heardAt = 0;
 let timer;
+let catchUpTimer = null;
+
+/** Waits vary at random, so that a restarted server is not met by everyone at once. */
+const spread = (ms) => ms * (0.5 + Math.random() / 2);
 
 function wait(ms, action) {
   clearTimeout(timer);
@@ -59,6 +63,8 @@ function handleClose({ code }) {
 
 function hangUp(status) {
   clearTimeout(timer);
+  clearTimeout(catchUpTimer);
+  catchUpTimer = null;
   const wasOnline = isOnline();
   if (link) Object.assign(link, { onmessage: null, onclose: null }).close();
   link = null;
@@ -74,15 +80,19 @@ function connect() {
   wait(REQUEST_TIMEOUT, reconnectLater);
 }
 
-/** Waits are spread at random, so that a restarted server is not met by everyone at once. */
 function reconnectLater() {
   hangUp(hasNetwork ? "unreachable" : "offline");
-  wait(
-    Math.min(SLOWEST_RETRY, FIRST_RETRY * 2 ** failures++) *
-      (0.5 + Math.random() / 2),
-    connect,
-  );
+  wait(spread(Math.min(SLOWEST_RETRY, FIRST_RETRY * 2 ** failures++)), connect);
 }
+
+// A read that failed while the link stayed up leaves a hole that nothing else would fill.
+apiEvents.on("unanswered", () => {
+  if (!isOnline()) return;
+  catchUpTimer ??= setTimeout(() => {
+    catchUpTimer = null;
+    events.emit("ready", { type: "ready" });
+  }, spread(SLOWEST_RETRY));
+});
 
 function transmit(data) {
   if (isOnline()) link.send(data);
