@@ -229,3 +229,45 @@ test("typed changes are not lost without a question, and a dead link explains it
     await expect(page.getByText("Nothing here")).toBeVisible();
   }
 });
+
+test("a tab that slept while someone else signed in sends nothing in their name", async ({
+  open,
+  server,
+}) => {
+  const [ada, ben] = await server.people("Ada", "Ben");
+  const group = await ada.makeGroup([ben]);
+  const page = await open(ada, chatPath(group));
+  await say(page, "as Ada");
+  await expect
+    .poll(async () => (await ada.history(group.channelId)).length)
+    .toBe(1);
+
+  await server.stop();
+  await say(page, "still Ada's");
+  await page
+    .context()
+    .addCookies([
+      { name: "group_chat_session", value: ben.token, url: server.url },
+    ]);
+  await server.start();
+  await expect.poll(() => messageTexts(page)).toEqual(["as Ada"]);
+  await say(page, "as Ben");
+  await expect
+    .poll(async () =>
+      (await ada.history(group.channelId)).map(({ text }) => text),
+    )
+    .toEqual(["as Ada", "as Ben"]);
+});
+
+test("a read that fails while the socket stays up is made again", async ({
+  open,
+  server,
+}) => {
+  const [ada, ben] = await server.people("Ada", "Ben");
+  await ada.makeGroup([ben]);
+  const page = await open(ben);
+  await expect(button(page, /^Trip/)).toBeVisible();
+  await page.route("**/groups", (route) => route.abort(), { times: 1 });
+  await ada.makeGroup([ben], { name: "Band" });
+  await expect(button(page, /^Band/)).toBeVisible();
+});

@@ -11,7 +11,11 @@ export class StandInSocket {
     Object.assign(this, { url, headers: options?.headers });
     StandInSocket.current = this;
     if (StandInSocket.world.isReachable)
-      this.deliver({ type: "ready", serverTime: new Date().toISOString() });
+      this.deliver({
+        type: "ready",
+        userId: StandInSocket.world.me.id,
+        serverTime: new Date().toISOString(),
+      });
     else this.drop();
   }
 

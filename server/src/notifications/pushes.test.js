@@ -27,6 +27,17 @@ describe("pushes", () => {
     return { ada, ben, cy, ...(await ada.makeGroup([ben, cy])) };
   }
 
+  it("do not come of a mention that an edit added", async () => {
+    const { ada, ben, id, channelId } = await meet();
+    await setLevel(ben, id, "mentions");
+    const plain = await ada.post(channelId, "plain");
+    await ada.call("PATCH", `/messages/${plain.id}`, {
+      text: `hi <@${ben.id}>`,
+    });
+    await ada.post(channelId, `really <@${ben.id}>`);
+    assert.deepEqual(await missedBy(ben), ["really @Ben"]);
+  });
+
   it("reach registered devices only, as one line of plain text", async () => {
     const { ada, ben, cy, id, channelId } = await meet();
     const [bens, cys] = [await ben.connect(), await cy.connect()];

@@ -123,3 +123,9 @@ apiEvents.on("refused", async () => {
   await forgetCredentials(serverUrl);
   await clearStorage({ keptUserId: profile.id, keptName: OUTBOX_STORAGE });
 });
+
+/** Someone else has signed in from another tab, whose cookie this one shares. Nothing may go out in their name. */
+apiEvents.on("replaced", async () => {
+  await exit({ isLeaving: false });
+  await api.get("/me").then(enter, () => {});
+});

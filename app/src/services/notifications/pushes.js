@@ -46,6 +46,10 @@ export const showPush = ({ type, ...push }) =>
     await PushGateway.onMessage(push);
   });
 
+/** After the server was restored from a backup, a channel's positions are used again. */
+export const forgetShown = (channelId) =>
+  inTurn(() => keep({ positions: { ...kept.positions, [channelId]: 0 } }));
+
 /** Only notifications of pushes, and never those of the app's services. */
 export const dismissPushes = (isOver = () => true) =>
   inTurn(async () => {

@@ -10,6 +10,7 @@ import {
   dismissOutdated,
   dismissPushes,
   fetchMissedPushes,
+  forgetShown,
   registerDevice,
   showPush,
 } from "./pushes";
@@ -53,6 +54,7 @@ socket.on("read.updated", ({ channelId }) =>
 );
 
 socket.on("push", showPush);
+socket.on("channel.heads", ({ resetIds }) => resetIds.forEach(forgetShown));
 systemNotifications.listen({ onOpen: openPush, onReply: PushGateway.onReply });
 
 socket.on("message.updated", ({ message }) => {

@@ -6,7 +6,7 @@ import mitt from "mitt";
 import { PING_INTERVAL, REQUEST_TIMEOUT, SECOND } from "#protocol/limits";
 import { CLOSE_SIGNED_OUT } from "#protocol/links";
 import { connectionStore, isOnline } from "@/store/connection";
-import { sessionStore } from "@/store/session";
+import { myId, sessionStore } from "@/store/session";
 import { api, apiEvents } from "../api";
 import { openSocket } from "./openSocket";
 
@@ -43,6 +43,7 @@ function receive({ data }) {
   if (typeof data !== "string") return events.emit("binary", data);
   for (const event of [JSON.parse(data)].flat()) {
     if (event.type === "ready") {
+      if (event.userId !== myId()) return apiEvents.emit("replaced");
       failures = 0;
       connectionStore.setState({
         status: "online",

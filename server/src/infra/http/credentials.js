@@ -44,5 +44,8 @@ export function setSessionCookie(reply, token, config) {
   });
 }
 
+/** Photos and videos that the browser has cached go with the cookie. */
 export const clearSessionCookie = (reply) =>
-  void reply.clearCookie(COOKIE, { path: "/" });
+  void reply
+    .clearCookie(COOKIE, { path: "/" })
+    .header("clear-site-data", '"cache"');

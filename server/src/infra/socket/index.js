@@ -52,7 +52,11 @@ export function createSockets({
 
   /** Tells a client that events may have been missed, so that it resumes. */
   const sendReady = (connection) =>
-    connection.send({ type: "ready", serverTime: new Date(clock.now()) });
+    connection.send({
+      type: "ready",
+      userId: connection.userId,
+      serverTime: new Date(clock.now()),
+    });
 
   function open(connection, socket) {
     const slice = slices[openedCount++ % PING_SLICES].add(connection);
