@@ -7,11 +7,9 @@ export function addPeoplePages({ site, accounts, moderation }) {
     url: "/reports",
     summary: "The reports of one status",
     view: "reports",
-    query: listSearch
-      .omit({ q: true })
-      .extend({
-        status: z.enum(["open", "handled", "dismissed"]).default("open"),
-      }),
+    query: listSearch.omit({ q: true }).extend({
+      status: z.enum(["open", "handled", "dismissed"]).default("open"),
+    }),
     load: ({ query }) => moderation.reports.queue(query),
   });
 
