@@ -46,8 +46,12 @@ export function createStorage({ db, files, clock, config, log }) {
       const id = newId();
       try {
         const { size } = await stat(paths.file ?? paths.original);
-        for (const [kind, path] of Object.entries(paths))
-          await files.keep(keyOf(id, kind), path);
+        // Together, so that they share one wait for the disk; all settled, so that a clean-up misses none.
+        const keeping = Object.entries(paths).map(([kind, path]) =>
+          files.keep(keyOf(id, kind), path),
+        );
+        await Promise.allSettled(keeping);
+        await Promise.all(keeping);
         const row = await queries.insert(db, {
           role: "upload",
           ...fields,

@@ -15,6 +15,8 @@ import { heicToPng } from "./heic.js";
 
 // No file is read twice under the same name, so a cache would only hold memory.
 sharp.cache(false);
+// On Linux sharp keeps to one thread, lest a long-lived process fragment its memory. A worker is short-lived.
+sharp.concurrency(2);
 
 const THUMBNAIL_EDGE = 720;
 const PLACEHOLDER_EDGE = 32;
