@@ -14,6 +14,14 @@ export const STANDINGS = [
   "nobody",
 ];
 
+export const OWNER = ["owner"];
+export const ADMINS = [...OWNER, "admin"];
+export const MEMBERS = [...ADMINS, "member"];
+export const AUTHOR = ["member"];
+export const MODERATOR = ["moderator"];
+export const SIGNED_IN = STANDINGS.filter((standing) => standing !== "nobody");
+export const UNBANNED = SIGNED_IN.filter((standing) => standing !== "banned");
+
 const frames = await Promise.all(
   ["red", "blue"].map((background) =>
     sharp({ create: { width: 8, height: 8, channels: 3, background } })
