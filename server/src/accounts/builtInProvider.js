@@ -7,6 +7,13 @@ import * as queries from "./providerQueries.js";
 
 export const BUILT_IN = "built-in";
 
+const wrongPassword = () =>
+  new Refusal(
+    401,
+    "wrong_password",
+    "That username and password do not match.",
+  );
+
 /** A person's username and password hash, unless they sign in elsewhere. */
 export async function accountOf(db, userId) {
   const { issuer, subject } = await queries.findIdentity(db, userId);
@@ -58,13 +65,13 @@ export function createBuiltInProvider({ db, providerTokens, signUpGate }) {
       const matches = account
         ? await passwordMatches(password, account.passwordHash)
         : !(await hashPassword(password));
-      if (!matches)
-        throw new Refusal(
-          401,
-          "wrong_password",
-          "That username and password do not match.",
-        );
-      return issueFor(account, codeChallenge);
+      if (!matches) throw wrongPassword();
+
+      const issued = await issueFor(account, codeChallenge);
+      // A change of password voids the tokens before it, but this one may have come just after.
+      const latest = await queries.findProviderAccount(db, username);
+      if (latest?.passwordHash !== account.passwordHash) throw wrongPassword();
+      return issued;
     },
   };
 }

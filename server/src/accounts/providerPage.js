@@ -4,11 +4,12 @@ import { MINUTE } from "#protocol/limits";
 import { SIGN_IN_RETURN } from "#protocol/links";
 import { providerRequest } from "#protocol/schemas/signIn";
 import { createPages } from "../infra/http/pages.js";
+import { byAddress } from "../infra/http/rateLimits.js";
 
 export const ATTEMPTS_PER_ADDRESS = {
   max: 120,
   per: 10 * MINUTE,
-  keyOf: (request) => request.ip,
+  keyOf: byAddress,
 };
 
 export const sendPage = createPages(

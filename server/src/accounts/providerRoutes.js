@@ -3,6 +3,7 @@ import { MINUTE } from "#protocol/limits";
 import * as schemas from "#protocol/schemas/signIn";
 import { Refusal } from "../infra/errors.js";
 import { demandOwnOrigin } from "../infra/http/credentials.js";
+import { byAddress } from "../infra/http/rateLimits.js";
 import {
   addProviderPage,
   ATTEMPTS_PER_ADDRESS,
@@ -10,10 +11,19 @@ import {
   sendPage,
 } from "./providerPage.js";
 
-const ATTEMPTS_PER_USERNAME = {
-  max: 20,
-  per: 10 * MINUTE,
-  keyOf: (request) => request.body.username,
+/** In order. An attempt that one refuses is not counted by the next, so one address cannot lock a person out. */
+const LIMITS = {
+  address: ATTEMPTS_PER_ADDRESS,
+  guesser: {
+    max: 20,
+    per: 10 * MINUTE,
+    keyOf: (request) => `${byAddress(request)} ${request.body.username}`,
+  },
+  username: {
+    max: 60,
+    per: 10 * MINUTE,
+    keyOf: (request) => request.body.username,
+  },
 };
 
 const FIELD_BY_REFUSAL = { conflict: "username", needs_invite: "invite" };
@@ -26,8 +36,9 @@ const errorsByField = ({ issues }) =>
 const modeOf = ({ query }) => (query.mode === "create" ? "create" : "login");
 
 export function addProviderRoutes({ config, http, provider }) {
-  const limitAddress = http.createLimit("sign-in", ATTEMPTS_PER_ADDRESS);
-  const limitUsername = http.createLimit("username", ATTEMPTS_PER_USERNAME);
+  const limits = Object.entries(LIMITS).map(([name, limit]) =>
+    http.createLimit(`sign-in ${name}`, limit),
+  );
 
   const FORMS = {
     login: { schema: schemas.login, submit: provider.logIn },
@@ -35,8 +46,7 @@ export function addProviderRoutes({ config, http, provider }) {
   };
 
   async function attempt(form, request, reply) {
-    await limitAddress(request, reply);
-    await limitUsername(request, reply);
+    for (const limit of limits) await limit(request, reply);
     return form.submit(request.body);
   }
 

@@ -3,6 +3,8 @@ import { describe, it } from "node:test";
 import { CLOSE_SIGNED_OUT } from "#protocol/links";
 import { connect, request, signUp, useServer } from "#testing";
 import { digest, newSecret } from "../infra/ids.js";
+import { createBuiltInProvider } from "./builtInProvider.js";
+import { resetPassword } from "./passwordChanges.js";
 
 describe("accounts", () => {
   const server = useServer();
@@ -60,15 +62,17 @@ describe("accounts", () => {
     assert.equal(await redeem(late), 401);
   });
 
-  it("slows down password guessing", async () => {
-    const statuses = await Promise.all(
-      Array.from(
-        { length: 22 },
-        async () =>
-          (await logIn({ username: "target", password: "guess" })).status,
-      ),
+  it("refuses a password that was replaced while it was being checked", async () => {
+    const { username, password } = await signUp(server, "Gil");
+    const { db } = server.parts;
+    const providerTokens = { issue: () => resetPassword(db, username) };
+    await assert.rejects(
+      createBuiltInProvider({ db, providerTokens }).logIn({
+        username,
+        password,
+      }),
+      /do not match/,
     );
-    assert.equal(statuses.filter((status) => status === 429).length, 2);
   });
 
   it("ends a session's sockets at sign-out, and leaves other devices alone", async () => {
@@ -167,5 +171,45 @@ describe("accounts", () => {
       );
       assert.match(page, /value="&quot;&gt;&lt;b&gt;"/);
     });
+  });
+});
+
+describe("password guessing", () => {
+  const server = useServer({
+    PUBLIC_URL: "https://chat.example.org",
+    TRUST_PROXY: "127.0.0.1",
+    // One attempt on a username from each address, and three in all.
+    RATE_LIMIT_SCALE: "0.05",
+  });
+
+  async function guessFrom(username, addresses) {
+    const body = { username, password: "guess", codeChallenge: digest("") };
+    const statuses = [];
+    for (const address of addresses) {
+      const headers = { "x-forwarded-for": address };
+      const path = "/auth/provider/login";
+      statuses.push(
+        (await request(server.url, "POST", path, { body, headers })).status,
+      );
+    }
+    return statuses;
+  }
+
+  it("is stopped for the guesser, who cannot lock the owner out", async () => {
+    assert.deepEqual(
+      await guessFrom("ada", [...Array(4).fill("192.0.2.1"), "192.0.2.2"]),
+      [401, 429, 429, 429, 401],
+    );
+  });
+
+  it("gains nothing from a range of IPv6 addresses, and little from many ranges", async () => {
+    const ends = ["1::1", "1::2", "2::1", "3::1", "4::1"];
+    assert.deepEqual(
+      await guessFrom(
+        "ben",
+        ends.map((end) => `2001:db8:0:${end}`),
+      ),
+      [401, 429, 401, 401, 429],
+    );
   });
 });

@@ -131,7 +131,7 @@ export async function createHttp({ config, log, authenticate }) {
       ),
       onRequest: [
         identify(isPublic),
-        limit ? limits.create(url, limit) : limits.general,
+        limit ? limits.create(`${method} ${url}`, limit) : limits.general,
       ],
       async handler(request, reply) {
         const result = await handle(request, reply);

@@ -1,10 +1,13 @@
-import rateLimit from "@fastify/rate-limit";
+import rateLimit, { normalizeIP } from "@fastify/rate-limit";
 import { MINUTE, SECOND } from "#protocol/limits";
 import { tooFast } from "../errors.js";
 
 const GENERAL_LIMIT = { max: 3000, per: MINUTE };
 
-const byCaller = (request) => request.userId ?? request.ip;
+/** One home has a whole range of IPv6 addresses, which count as one. */
+export const byAddress = ({ ip = "" }) => normalizeIP(ip);
+
+const byCaller = (request) => request.userId ?? byAddress(request);
 
 /** Counts that every node shares. While Redis is away requests pass uncounted, rather than wait or fail. */
 async function sharedCounts(app, { redisUrl, redisPrefix }) {
