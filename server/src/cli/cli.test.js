@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { writeFileSync } from "node:fs";
+import { existsSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { describe, test } from "node:test";
 import { INVITE_LIFE } from "#protocol/limits";
@@ -26,6 +26,13 @@ describe("the command", { concurrency: true }, () => {
       code: 1,
       output: '"bakup" is not a command. See group-chat --help.\n',
     });
+  });
+
+  test("prints no invite to an installation that is not there", async () => {
+    const DATA_DIR = join(temporaryFolder(), "mistyped");
+    const { code, output } = await runCommand({ DATA_DIR }, "invite");
+    assert.match(output, /^There is no data in .*mistyped/);
+    assert.deepEqual([code, existsSync(DATA_DIR)], [1, false]);
   });
 
   test("reads settings from a file, and will not serve plain HTTP to others", async () => {

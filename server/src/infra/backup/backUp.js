@@ -2,10 +2,10 @@
 import { mkdir, readdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { SetupError } from "../config.js";
-import { connectDatabase, engineFor } from "../database/index.js";
+import { connectExisting, engineFor } from "../database/index.js";
 import { listApplied } from "../database/migrate.js";
 import { copyNewFiles, dropDeletedFiles, listFiles } from "./mediaFiles.js";
-import { writeTable } from "./tables.js";
+import { listTables, writeTable } from "./tables.js";
 
 export const layoutOf = (folder) => ({
   tables: join(folder, "tables"),
@@ -15,9 +15,9 @@ export const layoutOf = (folder) => ({
 
 /** It reads the data as it stands, without migrating it, so it is safe beside a server of any release. */
 async function readStructure(config, log) {
-  const db = await connectDatabase(config, log);
+  const db = await connectExisting(config, log);
   try {
-    const tables = await db.introspection.getTables();
+    const tables = await listTables(db);
     return {
       migrations: await listApplied(db),
       tables: tables.map(({ name }) => name),
@@ -30,10 +30,6 @@ async function readStructure(config, log) {
 /** Safe while the server runs. Resolves to the manifest. */
 export async function backUp({ config, clock, log }, folder) {
   const { migrations, tables } = await readStructure(config, log);
-  if (migrations.length === 0)
-    throw new SetupError(
-      "There is no data to back up. Use the server's own DATA_DIR and DATABASE_URL.",
-    );
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0)
     throw new SetupError(`${folder} is not empty. Name a new folder.`);

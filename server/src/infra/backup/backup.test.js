@@ -8,6 +8,7 @@ import {
 } from "node:fs";
 import { join } from "node:path";
 import { before, test } from "node:test";
+import { sql } from "kysely";
 import {
   actAs,
   newSettings,
@@ -108,10 +109,23 @@ test("neither command overwrites anything", async () => {
   assert.deepEqual(await contentsOf(original.settings), contents);
 });
 
+test("what others keep in the database stays out of a backup", async (t) => {
+  const server = await startServer();
+  t.after(() => server.stop());
+  const { db, config } = server.parts;
+  await sql`create view statistics as select 1 as one`.execute(db);
+  if (config.databaseUrl)
+    await sql`create schema other create table statistics (one integer)`.execute(
+      db,
+    );
+  const { rows } = await backUp(setupFor(server.settings), temporaryFolder());
+  assert.deepEqual(Object.keys(rows), Object.keys(contents.tables));
+});
+
 test("a backup of the wrong folder fails, rather than save nothing", async () => {
   await assert.rejects(
     backUp(setupFor(await newSettings()), temporaryFolder()),
-    /no data to back up/,
+    /There is no data in/,
   );
 });
 

@@ -9,7 +9,7 @@ import {
 } from "../database/migrate.js";
 import { layoutOf } from "./backUp.js";
 import { copyNewFiles, listFiles } from "./mediaFiles.js";
-import { loadTable } from "./tables.js";
+import { listTables, loadTable } from "./tables.js";
 
 const damaged = (detail) =>
   new SetupError(`The backup is damaged, and nothing was restored: ${detail}.`);
@@ -24,7 +24,7 @@ const readManifest = (backup) =>
     });
 
 async function loadTables(tx, backup, manifest) {
-  for (const table of await tx.introspection.getTables()) {
+  for (const table of await listTables(tx)) {
     const count = await loadTable(tx, backup.tables, table).catch((error) => {
       const isUnreadable =
         error instanceof SyntaxError || error.code === "ENOENT";

@@ -13,6 +13,13 @@ const REVIVERS = { json: toJson, bytea: (value) => Buffer.from(value.data) };
 
 const fileOf = (folder, table) => join(folder, `${table}.jsonl`);
 
+/** Only our own: extensions and monitoring add views and schemas to a PostgreSQL database. */
+export async function listTables(db) {
+  const tables = await db.introspection.getTables();
+  const ours = tables.find(({ name }) => name === "providerAccounts").schema;
+  return tables.filter(({ schema, isView }) => schema === ours && !isView);
+}
+
 /** Resolves to the number of rows written. */
 export async function writeTable(folder, table, rows) {
   let count = 0;

@@ -13,6 +13,8 @@ export async function openRedisLink(url, log) {
     maxRetriesPerRequest: 0,
     autoResubscribe: false,
     socketTimeout: SILENCE_LIMIT,
+    // After a failover, the same name leads to the new primary.
+    reconnectOnError: ({ message }) => message.includes("READONLY"),
     retryStrategy: (attempt) => Math.min(attempt * 50, SECOND),
   });
 

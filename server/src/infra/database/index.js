@@ -2,10 +2,11 @@
  * One Kysely over SQLite or PostgreSQL. Both give back booleans as booleans,
  * bigints as numbers and json columns parsed; write a json column with `toJson`.
  */
+import { existsSync } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import { Kysely } from "kysely";
 import { SetupError } from "../config.js";
-import { loadMigrations, migrate } from "./migrate.js";
+import { listApplied, loadMigrations, migrate } from "./migrate.js";
 
 export const toJson = JSON.stringify;
 
@@ -35,6 +36,18 @@ export async function connectDatabase(config, log) {
     );
   }
   return db;
+}
+
+/** For the operator's commands, which must not mistake a wrong setting for a new installation. */
+export async function connectExisting(config, log) {
+  if (config.databaseUrl || existsSync(config.dataDir)) {
+    const db = await connectDatabase(config, log);
+    if ((await listApplied(db)).length > 0) return db;
+    await db.destroy();
+  }
+  throw new SetupError(
+    `There is no data in ${config.databaseUrl ? "DATABASE_URL" : config.dataDir}. Give this command the server's own settings, as with --settings.`,
+  );
 }
 
 export const pingDatabase = (db) =>

@@ -18,7 +18,11 @@ const optionsFor = ({ databaseUrl }) => ({
 });
 
 export function createDialect(config, log) {
-  const pool = new pg.Pool(optionsFor(config));
+  const pool = new pg.Pool({
+    ...optionsFor(config),
+    // A node that lost power would otherwise hold its groups' locks for hours.
+    idle_in_transaction_session_timeout: 30 * SECOND,
+  });
   // A lost connection fails its query; without listeners it would also end the process.
   const report = (error) =>
     log.warn({ err: error }, "database connection lost");
@@ -66,6 +70,8 @@ export async function inAnyOrder(tx, insert) {
       );
   }
 
+  // Only a restore does this, and it copies files for as long as they take.
+  await sql`set local idle_in_transaction_session_timeout = 0`.execute(tx);
   await alterKeys(sql`deferrable initially deferred`);
   await insert();
   await sql`set constraints all immediate`.execute(tx);
