@@ -12,11 +12,15 @@ jest.mock("react-native-audio-api", () => {
     context: null,
     recorder: null,
     isSessionActive: false,
+    /** Another library can change it. Only a start of the engine puts the room's back. */
+    category: "playAndRecord",
+    /** The notification that Android's foreground service holds, which cannot be hidden. */
+    serviceNotification: null,
     currentOutput: { id: "ear", name: "Receiver", category: "Receiver" },
 
     /** Plays the oldest queued buffer to its end, and returns its samples. */
     playOne() {
-      const { queue, state } = phone.context;
+      const { queue, state } = phone.context ?? {};
       if (state !== "running") return null;
       const { samples } = queue.buffers.shift();
       queue.onBufferEnded?.({});
@@ -26,7 +30,7 @@ jest.mock("react-native-audio-api", () => {
     capture(samples) {
       const { state, listener } = phone.recorder;
       const buffer = { getChannelData: () => samples };
-      if (state === "recording")
+      if (state === "recording" && phone.category === "playAndRecord")
         listener?.({ buffer, numFrames: samples.length });
     },
   };
@@ -54,7 +58,12 @@ jest.mock("react-native-audio-api", () => {
       return (this.queue = { buffers, start, enqueueBuffer, connect() {} });
     }
 
-    resume = async () => void (this.state = "running");
+    async resume() {
+      if (this.state !== "running") phone.category = "playAndRecord";
+      this.state = "running";
+    }
+
+    suspend = async () => void (this.state = "suspended");
     close = async () => void (this.state = "closed");
   }
 
@@ -78,20 +87,31 @@ jest.mock("react-native-audio-api", () => {
     stop = async () => void (this.state = "idle");
   }
 
-  function notification() {
-    const manager = { shown: null, addEventListener };
-    manager.show = async (info) => void (manager.shown = info);
-    manager.hide = async () => void (manager.shown = null);
-    return manager;
-  }
+  const notifications = ["playback", "recording"].map((type) => ({
+    type,
+    shown: null,
+    addEventListener,
+    enableControl: jest.fn(async () => {}),
+    async show(info) {
+      const isNew = !this.shown;
+      this.shown = info;
+      if (isNew)
+        phone.serviceNotification = notifications.find((one) => one.shown).type;
+    },
+    async hide() {
+      this.shown = null;
+      if (!notifications.some((one) => one.shown))
+        phone.serviceNotification = null;
+    },
+  }));
 
   const microphones = [{ id: "own", name: "iPhone Microphone" }];
   return {
     phone,
     AudioContext,
     AudioRecorder,
-    PlaybackNotificationManager: notification(),
-    RecordingNotificationManager: notification(),
+    PlaybackNotificationManager: notifications[0],
+    RecordingNotificationManager: notifications[1],
     AudioManager: {
       addSystemEventListener: addEventListener,
       observeAudioInterruptions: jest.fn(),
@@ -101,7 +121,7 @@ jest.mock("react-native-audio-api", () => {
         void (phone.isSessionActive = isActive),
       getDevicesInfo: async () => ({
         availableInputs: microphones,
-        currentInputs: microphones,
+        currentInputs: phone.category === "playAndRecord" ? microphones : [],
         currentOutputs: [phone.currentOutput],
       }),
     },
@@ -111,6 +131,9 @@ jest.mock("react-native-audio-api", () => {
 jest.mock("react-native-incall-manager", () => ({
   start: jest.fn(),
   stop: jest.fn(),
+  setKeepScreenOn: jest.fn(),
+  requestAudioFocus: jest.fn(async () => "AUDIOFOCUS_REQUEST_GRANTED"),
+  abandonAudioFocus: jest.fn(async () => "AUDIOFOCUS_REQUEST_GRANTED"),
   chooseAudioRoute: jest.fn(async () => {}),
 }));
 
@@ -118,6 +141,9 @@ jest.mock(
   "react-native/Libraries/PermissionsAndroid/NativePermissionsAndroid",
   () => ({
     __esModule: true,
-    default: { requestPermission: jest.fn(async () => "granted") },
+    default: {
+      checkPermission: async () => false,
+      requestPermission: jest.fn(async () => "granted"),
+    },
   }),
 );

@@ -24,7 +24,6 @@ export default {
   deafen: "Deafen",
   undeafen: "Undeafen",
   holdToTalk: "Hold to talk",
-  talking: "Talking",
   resume: "Resume",
   you: "You",
   cannotJoin: {
@@ -58,7 +57,7 @@ export default {
   },
   mutedByAdmin: "An admin muted you.",
   noAudio:
-    "Sound could not be started on this device. In a browser, voice needs an HTTPS address.",
+    "Sound could not be started. End any call and try again. In a browser, voice needs an HTTPS address.",
 
   settings: "Voice settings",
   pushToTalk: "Push to talk",

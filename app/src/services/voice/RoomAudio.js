@@ -41,6 +41,7 @@ export class RoomAudio {
     const onPoorLink = () => this.#hint("isLinkPoor");
     const device = openDevice({
       mix,
+      outputId: voiceChoicesStore.getState().outputId,
       events: {
         onCommand,
         onSamples: (samples) => this.#hear(samples),
@@ -72,22 +73,18 @@ export class RoomAudio {
         onMicrophoneProblem(problem);
       },
     });
-    this.ready = device.ready.then(() => this.#applyChoices());
+    this.ready = device.ready.then(() => this.#begin());
   }
 
-  /** Neither is needed to take part, and a remembered output may be unplugged. */
-  #applyChoices() {
-    const { outputId } = voiceChoicesStore.getState();
+  #begin() {
     const listenIn = (isAllowed) => {
       this.#mayListenIn ||= isAllowed;
       this.follow();
     };
     this.#shownStatus = {};
     this.follow();
-    Promise.allSettled([
-      this.device.isMicrophoneAllowed().then(listenIn),
-      outputId && this.device.chooseOutput(outputId),
-    ]);
+    // Not every browser will say, and then the microphone waits for Unmute.
+    this.device.isMicrophoneAllowed().then(listenIn, () => {});
   }
 
   /** Call after any change of the stores. */

@@ -51,9 +51,11 @@ test("the first join is muted and asks for no permission, and the next remembers
 });
 
 test("a denied microphone mutes, says so, and leaves the room audible", async () => {
-  ExpoAudio.requestRecordingPermissionsAsync.mockResolvedValueOnce({
-    granted: false,
-  });
+  const denied = { granted: false };
+  ExpoAudio.getRecordingPermissionsAsync
+    .mockResolvedValueOnce(denied)
+    .mockResolvedValueOnce(denied);
+  ExpoAudio.requestRecordingPermissionsAsync.mockResolvedValueOnce(denied);
   const { friend } = await enterRoom();
   expect(voiceStore.getState().microphoneProblem).toBe("denied");
   expect(lastSent("voice.mute").muted).toBe(true);

@@ -1,5 +1,5 @@
 /** A room as an Android call: communication mode, audio focus, routes, and a service that outlives the screen. */
-import { DeviceEventEmitter, PermissionsAndroid } from "react-native";
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from "react-native";
 import {
   PlaybackNotificationManager,
   RecordingNotificationManager,
@@ -19,6 +19,22 @@ const NAMES = {
 /** A sound that only asks us to duck is in neither list. */
 const FOCUS_LOST = ["AUDIOFOCUS_LOSS", "AUDIOFOCUS_LOSS_TRANSIENT"];
 const FOCUS_GAINED = "AUDIOFOCUS_GAIN";
+const FOCUS_GRANTED = "AUDIOFOCUS_REQUEST_GRANTED";
+
+const ANDROID_12 = 31;
+
+/** Bluetooth headsets are hidden without it. The room opens whatever the answer. */
+async function askForHeadsets() {
+  if (Platform.Version < ANDROID_12) return;
+  if (!(await PermissionsAndroid.check(BLUETOOTH_CONNECT)))
+    await PermissionsAndroid.request(BLUETOOTH_CONNECT);
+}
+
+/** Refused during a phone call. */
+async function claim() {
+  const answer = await InCallManager.requestAudioFocus();
+  if (answer !== FOCUS_GRANTED) throw new Error(answer);
+}
 
 export function createCallSession({
   recorder,
@@ -30,6 +46,8 @@ export function createCallSession({
 
   const subscriptions = [
     DeviceEventEmitter.addListener("onAudioDeviceChanged", (status) => {
+      // Starting the call has asked by now for the screen to stay lit, which a room does not need.
+      InCallManager.setKeepScreenOn(false);
       const available = JSON.parse(status.availableAudioDeviceList);
       onRoutes({
         inputs: [],
@@ -59,16 +77,22 @@ export function createCallSession({
       "recordingNotificationStop",
       () => onCommand("leave"),
     ),
+    PlaybackNotificationManager.addEventListener(
+      "playbackNotificationStop",
+      () => onCommand("leave"),
+    ),
   ];
 
   return {
     /** The patched streams use the phone's own echo canceller. */
     echoes: false,
 
-    /** Also wins the focus back. "video" starts on the loudspeaker, unless a headset is connected. */
-    async claim() {
-      // Headsets are hidden without it from Android 12 on. The room opens whatever the answer.
-      await PermissionsAndroid.request(BLUETOOTH_CONNECT);
+    claim,
+
+    /** "video" starts on the loudspeaker, unless a headset is connected. */
+    async open() {
+      await askForHeadsets();
+      await claim();
       InCallManager.start({ media: "video" });
     },
 
@@ -80,27 +104,34 @@ export function createCallSession({
     chooseOutput: (id) => InCallManager.chooseAudioRoute(id),
 
     /** The notification keeps the room running. A microphone service may only start with the permission. */
-    async showStatus({ title, muted }) {
+    showStatus({ title, muted }) {
       if (!hasMicrophone) {
         const status = { title, artist: WORDS.listening, state: "playing" };
-        return PlaybackNotificationManager.show(status);
+        return Promise.all([
+          PlaybackNotificationManager.show(status),
+          PlaybackNotificationManager.enableControl("stop", true),
+        ]);
       }
-      await RecordingNotificationManager.show({
-        title,
-        contentText: muted ? WORDS.muted : WORDS.live,
-        paused: muted,
-        pauseActionTitle: strings.voice.mute,
-        resumeActionTitle: strings.voice.unmute,
-        stopActionTitle: strings.voice.leave,
-        showStopAction: true,
-      });
-      await PlaybackNotificationManager.hide();
+      // The service holds on to the listener's notification if it finds both, so that one goes first.
+      return Promise.all([
+        PlaybackNotificationManager.hide(),
+        RecordingNotificationManager.show({
+          title,
+          contentText: muted ? WORDS.muted : WORDS.live,
+          paused: muted,
+          pauseActionTitle: strings.voice.mute,
+          resumeActionTitle: strings.voice.unmute,
+          stopActionTitle: strings.voice.leave,
+          showStopAction: true,
+        }),
+      ]);
     },
 
     async release() {
       for (const subscription of subscriptions) subscription.remove();
       InCallManager.stop();
       await Promise.allSettled([
+        InCallManager.abandonAudioFocus(),
         RecordingNotificationManager.hide(),
         PlaybackNotificationManager.hide(),
       ]);

@@ -1,5 +1,8 @@
-import { getRecordingPermissionsAsync } from "expo-audio";
-import { DeviceEventEmitter } from "react-native";
+import {
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+} from "expo-audio";
+import { DeviceEventEmitter, PermissionsAndroid, Platform } from "react-native";
 import {
   phone,
   PlaybackNotificationManager,
@@ -9,6 +12,10 @@ import InCallManager from "react-native-incall-manager";
 import { enterRoom, lastSent, run, settle } from "#app-testing/voiceRoom";
 import { voiceStore } from "@/store/voice";
 import { chooseOutput, setMuted } from "../visit";
+
+jest.mock("../../toast");
+jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
+jest.spyOn(PermissionsAndroid, "request");
 
 async function changeFocus(eventText) {
   DeviceEventEmitter.emit("onAudioFocusChange", { eventText });
@@ -49,9 +56,30 @@ test("a listener without the permission gets a playback service, and a microphon
   setMuted(false);
   await settle();
   expect(shown()).toEqual([false, true]);
+  expect(phone.serviceNotification).toBe("recording");
 });
 
-test("a phone call pauses the room and frees the microphone, and its end resumes both ways", async () => {
+test("a listener can leave from the notification", async () => {
+  getRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await enterRoom({});
+  expect(PlaybackNotificationManager.enableControl).toHaveBeenCalledWith(
+    "stop",
+    true,
+  );
+  phone.system.emit("playbackNotificationStop");
+  expect(voiceStore.getState().groupId).toBe(null);
+});
+
+test("joining during a phone call is refused, and leaves that call's route alone", async () => {
+  InCallManager.requestAudioFocus.mockResolvedValueOnce(
+    "AUDIOFOCUS_REQUEST_FAILED",
+  );
+  await enterRoom();
+  expect(voiceStore.getState().groupId).toBe(null);
+  expect(InCallManager.start).not.toHaveBeenCalled();
+});
+
+test("a phone call pauses the room and frees the microphone, and its end resumes both ways with no question that a locked phone could not answer", async () => {
   const { friend } = await enterRoom();
   await changeFocus("AUDIOFOCUS_LOSS_TRANSIENT_CAN_DUCK");
   expect(phone.recorder.state).toBe("recording");
@@ -67,10 +95,12 @@ test("a phone call pauses the room and frees the microphone, and its end resumes
   const { peak, sent } = await run(20, { friend });
   expect(peak).toBeGreaterThan(0.25);
   expect(sent).toHaveLength(20);
+  expect(PermissionsAndroid.request).toHaveBeenCalledTimes(1);
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
 });
 
-test("routes follow the system, and the chosen one is passed on", async () => {
-  await enterRoom();
+test("routes follow the system and not the last room's choice, and the screen may sleep", async () => {
+  await enterRoom({ outputId: "SPEAKER_PHONE" });
   DeviceEventEmitter.emit("onAudioDeviceChanged", {
     availableAudioDeviceList: '["BLUETOOTH","SPEAKER_PHONE","EARPIECE"]',
     selectedAudioDevice: "BLUETOOTH",
@@ -82,6 +112,8 @@ test("routes follow the system, and the chosen one is passed on", async () => {
     "Bluetooth",
   ]);
   expect(outputId).toBe("BLUETOOTH");
+  expect(InCallManager.chooseAudioRoute).not.toHaveBeenCalled();
+  expect(InCallManager.setKeepScreenOn).toHaveBeenLastCalledWith(false);
 
   await chooseOutput("EARPIECE");
   expect(InCallManager.chooseAudioRoute).toHaveBeenCalledWith("EARPIECE");

@@ -5,7 +5,7 @@ import { strings } from "@/locales";
 const NAMES = strings.voice.outputs;
 const BUILT_IN = ["Receiver", "Speaker"];
 
-export function createCallSession({ onRoutes, onInterruption }) {
+export function createCallSession({ onRoutes, onInterruption, onDisplaced }) {
   let wantsSpeaker = false;
   let isOnSpeaker = false;
 
@@ -39,8 +39,16 @@ export function createCallSession({ onRoutes, onInterruption }) {
     await listRoutes();
   }
 
+  /** expo-video makes the session playback-only whenever a video starts, stops or is closed. */
+  async function followRoute({ reason }) {
+    const { currentInputs } = await AudioManager.getDevicesInfo();
+    if (reason === "CategoryChange" && currentInputs.length === 0)
+      onDisplaced();
+    else await listRoutes();
+  }
+
   const subscriptions = [
-    AudioManager.addSystemEventListener("routeChange", listRoutes),
+    AudioManager.addSystemEventListener("routeChange", followRoute),
     AudioManager.addSystemEventListener("interruption", ({ type }) =>
       onInterruption(type === "began"),
     ),
@@ -48,15 +56,14 @@ export function createCallSession({ onRoutes, onInterruption }) {
 
   return {
     claim,
+    open: claim,
 
     /** Voice-chat mode alone cancels no echo. */
     get echoes() {
       return isOnSpeaker;
     },
 
-    /** Recording a note changes the session, so it is claimed again whenever the microphone starts. */
     async chooseInput(id) {
-      await claim();
       const { availableInputs } = await AudioManager.getDevicesInfo();
       if (availableInputs.some((input) => input.id === id))
         await AudioManager.setInputDevice(id);

@@ -45,6 +45,16 @@ test("a phone call pauses the room, and its end resumes both ways", async () => 
   expect(sent).toHaveLength(20);
 });
 
+test("a video that takes the session for playback does not end the microphone", async () => {
+  const { friend } = await enterRoom();
+  phone.category = "playback";
+  phone.system.emit("routeChange", { reason: "CategoryChange" });
+  await settle();
+  const { peak, sent } = await run(20, { friend });
+  expect(peak).toBeGreaterThan(0.25);
+  expect(sent).toHaveLength(21);
+});
+
 test("on the loudspeaker the microphone is lowered while others speak, and on a headset it is not", async () => {
   const { friend } = await enterRoom();
   const levelWhile = async (options) =>

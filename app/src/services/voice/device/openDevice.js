@@ -4,6 +4,8 @@
  * It plays `mix`: `position()` is the first sample that can still be changed, or null while nothing
  * plays, and `onMixed` tells it of a change. It calls these `events`: `onSamples(floats)`, `onTick()`,
  * `onRoutes(routes)`, `onInterruption(isInterrupted)` and `onCommand("mute" | "unmute" | "leave")`.
+ *
+ * A phone ignores the `outputId` chosen last time: the loudspeaker must not win over today's headset.
  */
 import {
   getRecordingPermissionsAsync,
@@ -26,9 +28,24 @@ const CAPTURE = {
 /** The phone has one audio session, so a room waits until the one before has given it back. */
 let lastClosed = Promise.resolve();
 
+const isMicrophoneAllowed = async () =>
+  (await getRecordingPermissionsAsync()).granted;
+
+/** Android answers a request only once the app is on screen, so it must not be made without need. */
+async function demandMicrophone() {
+  if (await isMicrophoneAllowed()) return;
+  const { granted } = await requestRecordingPermissionsAsync();
+  if (!granted) throw Object.assign(new Error("denied"), { isDenied: true });
+}
+
 export function openDevice({ mix, events }) {
   const recorder = new AudioRecorder();
-  const session = createCallSession({ ...events, recorder, onInterruption });
+  const session = createCallSession({
+    ...events,
+    recorder,
+    onInterruption,
+    onDisplaced,
+  });
   let context, queue;
   let position = 0;
   let isInterrupted = false;
@@ -46,7 +63,7 @@ export function openDevice({ mix, events }) {
   async function start() {
     await lastClosed;
     await setAudioMode("room");
-    await session.claim();
+    await session.open();
     // The queue does not resample, so the context runs at the engine's rate.
     context = new AudioContext({ sampleRate: SAMPLE_RATE });
     queue = context.createBufferQueueSource();
@@ -62,7 +79,17 @@ export function openDevice({ mix, events }) {
     else if (isInterrupted) resume().catch(() => {});
   }
 
+  /** The library applies the room's session options again only when its engine restarts. */
+  function onDisplaced() {
+    if (!context || isInterrupted || isClosed) return;
+    context
+      .suspend()
+      .then(resume)
+      .catch(() => isClosed || onInterruption(true));
+  }
+
   async function resume() {
+    if (isClosed) return;
     await session.claim();
     await context.resume();
     events.onInterruption((isInterrupted = false));
@@ -85,6 +112,7 @@ export function openDevice({ mix, events }) {
   return {
     ready,
     resume,
+    isMicrophoneAllowed,
     stopMicrophone,
     chooseOutput: session.chooseOutput,
     showStatus: session.showStatus,
@@ -98,13 +126,8 @@ export function openDevice({ mix, events }) {
       return session.echoes;
     },
 
-    isMicrophoneAllowed: async () =>
-      (await getRecordingPermissionsAsync()).granted,
-
     async startMicrophone(inputId) {
-      const { granted } = await requestRecordingPermissionsAsync();
-      if (!granted)
-        throw Object.assign(new Error("denied"), { isDenied: true });
+      await demandMicrophone();
       // The permission's dialog can outlast the room.
       if (isClosed) return;
       await session.chooseInput(inputId);

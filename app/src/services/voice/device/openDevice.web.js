@@ -14,7 +14,7 @@ const CLEAN_SPEECH = {
   autoGainControl: true,
 };
 
-export function openDevice({ mix, events }) {
+export function openDevice({ mix, events, outputId }) {
   // Made within the Join tap, which is what lets it play.
   const context = new AudioContext({ latencyHint: "interactive" });
   // Missing on a page without HTTPS, where `ready` fails.
@@ -41,6 +41,13 @@ export function openDevice({ mix, events }) {
     context.onstatechange = () =>
       events.onInterruption(context.state !== "running");
     mediaDevices.addEventListener("devicechange", listRoutes);
+    // It may have been unplugged since, and then the default will do.
+    if (outputId) chooseOutput(outputId).catch(() => {});
+  }
+
+  async function chooseOutput(id) {
+    await context.setSinkId(id === "default" ? "" : id);
+    await listRoutes();
   }
 
   /** Browsers name their devices only once the microphone is allowed. */
@@ -67,6 +74,7 @@ export function openDevice({ mix, events }) {
   return {
     ready: start(),
     echoes: false,
+    chooseOutput,
     stopMicrophone,
     resume: () => context.resume(),
 
@@ -99,11 +107,6 @@ export function openDevice({ mix, events }) {
           isDenied: error.name === "NotAllowedError",
         });
       }
-    },
-
-    async chooseOutput(id) {
-      await context.setSinkId(id === "default" ? "" : id);
-      await listRoutes();
     },
 
     /** A tab shows nothing of the room outside the page. */
