@@ -135,6 +135,7 @@ const MEDIA_PLUGINS = [
         "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
         "MODIFY_AUDIO_SETTINGS",
         "WAKE_LOCK",
+        "BLUETOOTH",
         "BLUETOOTH_CONNECT",
       ].map((name) => `android.permission.${name}`),
       disableFFmpeg: true,

@@ -191,6 +191,7 @@ describe("prebuild", () => {
     assert.deepEqual(project.permissions(android), [
       "ACCESS_NETWORK_STATE", // netinfo
       "ACCESS_WIFI_STATE", // netinfo
+      "BLUETOOTH", // headsets in a voice room, before Android 12
       "BLUETOOTH_CONNECT", // headsets in a voice room
       "CAMERA",
       "DETECT_SCREEN_CAPTURE",
