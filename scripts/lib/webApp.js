@@ -21,6 +21,8 @@ const SOURCES = [
 const INPUTS = [
   "package-lock.json",
   "protocol",
+  "scripts/lib/offlineFiles.js",
+  "scripts/lib/webApp.js",
   ...SOURCES.map((path) => `app/${path}`),
 ];
 
