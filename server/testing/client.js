@@ -15,11 +15,16 @@ export const TRIP = {
 };
 
 /** Resolves to the first truthy result of `read`. The limit is generous, since only a failure waits for it. */
-export async function until(read, what = "a condition", limitMs = 20_000) {
+export async function until(
+  read,
+  what = "a condition",
+  limitMs = 20_000,
+  pauseMs = 5,
+) {
   for (
     const deadline = Date.now() + limitMs;
     Date.now() < deadline;
-    await sleep(5)
+    await sleep(pauseMs)
   ) {
     const value = await read();
     if (value) return value;

@@ -17,19 +17,14 @@ export const seatOf = (watcher, id) =>
 
 const hasMark =
   (column) =>
-  async ({ db, scene, id }) => {
-    const marks = db
+  ({ db, scene, id }) =>
+    db
       .selectFrom("marks")
+      .innerJoin("channels", "channels.id", "marks.channelId")
       .select(column)
-      .where("userId", "=", id);
-    return (
-      (
-        await marks
-          .where("channelId", "=", scene.group.channelId)
-          .executeTakeFirst()
-      )?.[column] > 0
-    );
-  };
+      .where((eb) => eb.and({ userId: id, ...inChannel(scene) }))
+      .whereRef(column, "=", "lastPosition")
+      .executeTakeFirst();
 
 /**
  * Who an event works for: its fields, and how to tell that it did. `watcher` is the bystander's socket,

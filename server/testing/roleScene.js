@@ -44,39 +44,30 @@ export function formWith(bytes) {
 export const uploadAs = async (person, bytes = PICTURE) =>
   (await person.attempt("POST", "/media", formWith(bytes))).body.id;
 
-/** `member` wrote the message and the ticket; `bystander` is a member to act on, and `outcast` is banned already. */
-export async function createScene(server) {
-  const names = [...STANDINGS.slice(0, -1), "bystander", "outcast"];
+/**
+ * `member` wrote the message and the ticket; `bystander` is a member to act on, and `outcast` is banned already.
+ * The scene is set in a new group, unless it is given one with its `owner`.
+ */
+export async function createScene(server, { owner, group } = {}) {
+  owner ??= await server.person("owner");
+  group ??= await owner.makeGroup();
+  const names = [...STANDINGS.slice(1, -1), "bystander", "outcast"];
   const people = Object.fromEntries(
     (await server.people(...names)).map((person) => [
       person.displayName,
       person,
     ]),
   );
-  const {
-    owner,
-    admin,
-    member,
-    removed,
-    banned,
-    moderator,
-    bystander,
-    outcast,
-  } = people;
+  const { admin, member, removed, banned, moderator, bystander, outcast } =
+    people;
   people.nobody = {
     attempt: (method, path, body) =>
       request(server.url, method, path, { body }),
     connect: () => connect(server.url),
   };
 
-  const group = await owner.makeGroup([
-    admin,
-    member,
-    removed,
-    banned,
-    bystander,
-    outcast,
-  ]);
+  for (const person of [admin, member, removed, banned, bystander, outcast])
+    await person.call("POST", `/invites/${group.code}/join`);
   const inGroup = (method, path, body) =>
     owner.call(method, `/groups/${group.id}/${path}`, body);
   await inGroup("PATCH", `members/${admin.id}`, { role: "admin" });
@@ -148,5 +139,10 @@ export async function createScene(server) {
   };
   const made = {};
 
-  return { ...people, group, idOf: (name) => (made[name] ??= makers[name]()) };
+  return {
+    ...people,
+    owner,
+    group,
+    idOf: (name) => (made[name] ??= makers[name]()),
+  };
 }

@@ -52,6 +52,8 @@ export const createChange =
         const changes = [...after.changesSince(before)];
         await outwaitSends(tx, changes);
         await alignMarks(tx, changes);
+        for (const id of before.channels.keys())
+          if (!after.channels.has(id)) await queries.noteDeletedChannel(tx, id);
         return { result, after, changes };
       });
 

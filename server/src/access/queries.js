@@ -110,3 +110,6 @@ export const dropMarks = (tx, channelId, userIds) =>
       .where("userId", "in", ids)
       .execute(),
   );
+
+export const noteDeletedChannel = (tx, id) =>
+  tx.insertInto("deletedChannels").values({ id }).execute();

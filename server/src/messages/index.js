@@ -12,6 +12,7 @@ import { createRevise } from "./revise.js";
 import { createRevising } from "./revising.js";
 import { addRoutes } from "./routes.js";
 import { createSending } from "./sending.js";
+import { startSweeping } from "./sweep.js";
 import { createTicks } from "./ticks.js";
 import { createTyping } from "./typing.js";
 
@@ -41,6 +42,7 @@ export function setUp(parts) {
       ),
   );
 
+  startSweeping(parts);
   addRoutes({ ...parts, sending, history, revising, reactions, ticks });
   addEmojiRoutes({ ...parts, customEmoji });
   addEvents({ ...parts, sending, history, marks, typing });

@@ -97,14 +97,6 @@ export const listMessages = (db, messageIds) =>
     db.selectFrom("messages").selectAll().where("id", "in", ids).execute(),
   );
 
-export const listWrittenBy = (db, authorId) =>
-  db
-    .selectFrom("messages")
-    .select(["id", "channelId"])
-    .where("authorId", "=", authorId)
-    .where("deletedAt", "is", null)
-    .execute();
-
 export const listPositions = (db, messageIds) =>
   inChunks(messageIds, (ids) =>
     db

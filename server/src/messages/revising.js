@@ -2,7 +2,7 @@
 import { mentionsIn } from "#protocol/markup";
 import { EMPTY_MESSAGE } from "#protocol/schemas/messages";
 import { forbidden, invalid, notFound } from "../infra/errors.js";
-import * as queries from "./queries.js";
+import { findWrittenBy } from "./sweep.js";
 
 /** Enough to keep the database busy, and few enough to let other writes in between. */
 const ERASED_AT_ONCE = 20;
@@ -58,13 +58,13 @@ export function createRevising({ db, clock, media, revise }) {
   const removeAsModerator = (messageId) => erase(messageId).catch(unlessGone);
 
   async function deleteAllBy(userId) {
-    const written = await queries.listWrittenBy(db, userId);
-    while (written.length > 0)
-      await Promise.all(
-        written
-          .splice(0, ERASED_AT_ONCE)
-          .map(({ id }) => removeAsModerator(id)),
-      );
+    for await (const written of findWrittenBy(db, userId))
+      while (written.length > 0)
+        await Promise.all(
+          written
+            .splice(0, ERASED_AT_ONCE)
+            .map(({ id }) => removeAsModerator(id)),
+        );
   }
 
   return {

@@ -1,10 +1,11 @@
-import { belongsTo, primary, required } from "../columns.js";
+import { primary, required } from "../columns.js";
 
 export async function up({ schema }) {
   await schema
     .createTable("messages")
     .addColumn("id", "text", primary)
-    .addColumn("channelId", "text", belongsTo("channels"))
+    // Not a foreign key: deleting a long history in one commit would hold up every other write.
+    .addColumn("channelId", "text", required)
     .addColumn("position", "bigint", required)
     .addColumn("revision", "bigint", required)
     .addColumn("kind", "text", required)
@@ -21,5 +22,11 @@ export async function up({ schema }) {
     .addUniqueConstraint("messagesByPosition", ["channelId", "position"])
     .addUniqueConstraint("messagesByRevision", ["channelId", "revision"])
     .addUniqueConstraint("messagesByClientId", ["clientId", "authorId"])
+    .execute();
+
+  // Deleted channels whose messages may not all be gone yet.
+  await schema
+    .createTable("deletedChannels")
+    .addColumn("id", "text", primary)
     .execute();
 }

@@ -8,6 +8,7 @@ const INDEXES = {
   mediaByOwner: ["ownerId", "sizeBytes"],
   mediaByMessage: ["messageId"],
   mediaByChannel: ["channelId", "role", "attachedAt"],
+  mediaByType: ["channelId", "role", "type", "attachedAt"],
   mediaByGroup: ["groupId", "role"],
   mediaByRole: ["role", "createdAt"],
   mediaByState: ["state", "claimedUntil"],

@@ -58,5 +58,6 @@ export async function up({ schema }) {
     .addUniqueConstraint("reportsByReporter", ["reporterId", "targetId"])
     .execute();
   await index("reportsByStatus", "reports", ["status", "createdAt"]);
+  await index("reportsByAccused", "reports", ["accusedId"]);
   await index("reportsByGroup", "reports", ["groupId"]);
 }
