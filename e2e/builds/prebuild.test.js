@@ -187,6 +187,15 @@ describe("prebuild", () => {
       assert.deepEqual([android.has(name), ios.has(name)], platforms, name);
   });
 
+  it("compiles each patched library, where Expo would take its prebuilt one", () => {
+    const { buildFromSource } = JSON.parse(project.read("package.json")).expo
+      .autolinking.android;
+    const prebuilt = readdirSync(join(ROOT, "patches"))
+      .map((file) => file.split("+")[0])
+      .filter((name) => android.get(name)?.projects[0].publication);
+    assert.deepEqual(prebuilt, buildFromSource);
+  });
+
   it("asks for no permission that it does not use", () => {
     assert.deepEqual(project.permissions(android), [
       "ACCESS_NETWORK_STATE", // netinfo
