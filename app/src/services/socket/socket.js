@@ -62,12 +62,19 @@ function handleClose({ code }) {
   reconnectLater();
 }
 
+/** Android ignores the closing of a link that has yet to open, and would then keep it for good. */
+function discard(old) {
+  const close = () => old.close();
+  Object.assign(old, { onopen: close, onmessage: null, onclose: null });
+  close();
+}
+
 function hangUp(status) {
   clearTimeout(timer);
   clearTimeout(catchUpTimer);
   catchUpTimer = null;
   const wasOnline = isOnline();
-  if (link) Object.assign(link, { onmessage: null, onclose: null }).close();
+  if (link) discard(link);
   link = null;
   connectionStore.setState({ status });
   if (wasOnline) events.emit("down");
@@ -125,6 +132,9 @@ export const socket = {
     hangUp(isOnline() ? "connecting" : connectionStore.getState().status);
     connect();
   },
+
+  /** For a return to the screen: while the phone slept, no timer was there to notice a dead link. */
+  wake: () => (isOnline() ? watchForSilence() : socket.reconnect()),
 
   /** Only a hint: a server on this machine or network can be reached with no internet. */
   setHasNetwork(value) {
