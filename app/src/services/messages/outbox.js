@@ -64,21 +64,14 @@ export async function queueMessage(channelId, fields, files) {
   flush();
 }
 
-/**
- * For a reply from a notification, when there may be no screen and no socket. Earlier messages that are
- * ready go first. Resolves to "sent", "failed", or "sending" if it waits on the device for a connection.
- */
-export async function sendWithoutSocket(channelId, fields, clientId) {
-  await loadEntries();
-  if (!findEntry(clientId)) await addEntry({ clientId, channelId, fields });
+/** Sends what is ready by REST, for background tasks, which may be stopped before a socket opens. */
+export async function postOutbox(isMeant = () => true) {
   const isReady = (entry) =>
-    entry.channelId === channelId &&
-    entry.status === "sending" &&
-    !nextToUpload(entry);
+    isMeant(entry) && entry.status === "sending" && !nextToUpload(entry);
 
   for (const entry of entries().filter(isReady)) {
     try {
-      await api.post(`/channels/${channelId}/messages`, toSend(entry));
+      await api.post(`/channels/${entry.channelId}/messages`, toSend(entry));
       await removeEntry(entry);
     } catch (error) {
       if (wasNeverAnswered(error) || error.status === 401) break;
@@ -86,6 +79,16 @@ export async function sendWithoutSocket(channelId, fields, clientId) {
     }
   }
   flush();
+}
+
+/**
+ * For a reply from a notification, when there may be no screen and no socket. Earlier messages that are
+ * ready go first. Resolves to "sent", "failed", or "sending" if it waits on the device for a connection.
+ */
+export async function sendWithoutSocket(channelId, fields, clientId) {
+  await loadEntries();
+  if (!findEntry(clientId)) await addEntry({ clientId, channelId, fields });
+  await postOutbox((entry) => entry.channelId === channelId);
   return findEntry(clientId)?.status ?? "sent";
 }
 

@@ -46,19 +46,24 @@ export const PushGateway = {
       body: push.body,
       canReply: Boolean(push.channelId),
       // The reply's id is fixed now, so that it posts once however often the system hands it over.
-      data: { ...push, userId: myId(), clientId: newClientId(), conversation },
+      data: {
+        ...push,
+        userId: myId(),
+        clientId: newClientId(),
+        ...(conversation && { conversation }),
+      },
     });
   },
 
   /** `data` is the notification's. Android shows a spinner in it until it is replaced or removed. */
-  async onReply(typed, { conversation, ...data }) {
+  async onReply(typed, { conversation, ...data }, replyId = data.clientId) {
     await restoreSession();
     const text = cleanText(typed);
     const { userId, channelId, clientId, title } = data;
     const status =
       text &&
       userId === myId() &&
-      (await sendWithoutSocket(channelId, { text }, clientId));
+      (await sendWithoutSocket(channelId, { text }, replyId));
 
     const id = idOf(data);
     if (UNSENT[status])
@@ -66,7 +71,7 @@ export const PushGateway = {
         id,
         title,
         body: UNSENT[status],
-        data,
+        data: { ...data, replyId },
       });
     // A newer message may have taken its place meanwhile.
     const shown = (await systemNotifications.list()).find(

@@ -15,6 +15,7 @@ import {
 } from "#app-testing/realServer";
 import { signOut } from "@/services/accounts/session";
 import { Conversations } from "@/services/phone/conversations";
+import { socket } from "@/services/socket/socket";
 import { isOnline } from "@/store/connection";
 
 const onAndroid = Platform.OS === "android" ? it : it.skip;
@@ -53,7 +54,18 @@ it("acceptance 4, an inline reply on a locked phone posts once and appears in th
   expect([...network.hosts]).toEqual([new URL(url).host]);
 });
 
-it("keeps a reply made with the app closed and no network, and sends it later", async () => {
+it("posts a second reply to the same notification", async () => {
+  const { friend, channelId, notification } = await receivePush();
+  await respond(notification, "yes");
+  await respond(notification, "in ten 🚲");
+  expect(await friend.texts(channelId)).toEqual([
+    "coming?",
+    "yes",
+    "in ten 🚲",
+  ]);
+});
+
+it("keeps a reply made with the app closed and no network, and sends it with the app still closed", async () => {
   const { friend, channelId, notification } = await receivePush();
   await killApp();
   network.isUp = false;
@@ -66,10 +78,11 @@ it("keeps a reply made with the app closed and no network, and sends it later", 
 
   await killApp();
   network.isUp = true;
-  launch();
-  await waitFor(async () =>
-    expect(await friend.texts(channelId)).toEqual(["coming?", "in a tunnel"]),
-  );
+  // The system may end the process with the task, before a socket has opened.
+  jest.spyOn(socket, "start").mockImplementationOnce(() => {});
+  await runTask(...scheduled);
+  expect(await friend.texts(channelId)).toEqual(["coming?", "in a tunnel"]);
+  await expectTray();
 });
 
 it("opens the message on a tap, and explains when its place is gone", async () => {

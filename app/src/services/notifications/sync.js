@@ -1,8 +1,10 @@
 import { isOnline } from "@/store/connection";
 import { lockStore } from "@/store/lock";
 import { notificationsStore } from "@/store/notifications";
+import { outboxStore } from "@/store/outbox";
 import { sessionStore } from "@/store/session";
 import { getCards, watchCards } from "../groups/cards";
+import { findEntry } from "../messages/outboxEntries";
 import { socket } from "../socket/socket";
 import { refreshItems, refreshItemsIf } from "./items";
 import "./permissionWatch";
@@ -60,6 +62,12 @@ systemNotifications.listen({ onOpen: openPush, onReply: PushGateway.onReply });
 socket.on("message.updated", ({ message }) => {
   if (message.deletedAt)
     dismissPushes(({ messageId }) => messageId === message.id);
+});
+
+// A notification that says that a reply is unsent goes when the reply does.
+outboxStore.subscribe(({ entries }, before) => {
+  if (entries.length < before.entries.length)
+    dismissPushes(({ replyId }) => replyId && !findEntry(replyId));
 });
 
 // Every message changes the cards, but only channels and their read marks can end a notification.

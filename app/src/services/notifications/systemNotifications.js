@@ -1,6 +1,7 @@
 /** The phone's own notifications. All are local: no push token is ever asked of a vendor. */
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
+import { v5 as derivedId } from "uuid";
 import { strings } from "@/locales";
 
 const CHANNEL = "messages";
@@ -64,10 +65,12 @@ export const systemNotifications = {
   listen({ onOpen, onReply }) {
     async function respond({ actionIdentifier, userText, notification }) {
       Notifications.clearLastNotificationResponse();
+      const data = dataOf(notification);
+      // Android keeps an answered notification open to further replies, so each text has its own id.
       if (actionIdentifier === REPLY)
-        await onReply(userText ?? "", dataOf(notification));
+        await onReply(userText, data, derivedId(userText, data.clientId));
       else if (actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER)
-        await onOpen(dataOf(notification));
+        await onOpen(data);
     }
 
     Notifications.setNotificationHandler({

@@ -1,8 +1,9 @@
-/** What the system runs now and then while the app is closed: missed pushes, and the widget. */
+/** What the system runs now and then while the app is closed: unsent messages, missed pushes and the widget. */
 import * as BackgroundTask from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { restoreSession } from "../accounts/session";
 import { whileSignedIn } from "../lifecycle";
+import { postOutbox } from "../messages/outbox";
 import { fetchMissedPushes } from "../notifications/pushes";
 import { fetchWidget } from "./widget";
 
@@ -13,6 +14,7 @@ defineTask(TASK, async () => {
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
   await restoreSession();
   const outcomes = await Promise.allSettled([
+    postOutbox(),
     fetchMissedPushes(),
     fetchWidget(),
   ]);
