@@ -77,6 +77,31 @@ const PLATFORM_ENDINGS = ["", ".web", ".android", ".ios"].flatMap(
   (platform) => [`${platform}.js`, `${platform}.jsx`],
 );
 
+/** What browsers and Node have and phones lack, so that neither the web build nor jest would fail on it. */
+const NOT_ON_PHONES = {
+  globals: [
+    "BroadcastChannel",
+    "crypto",
+    "FinalizationRegistry",
+    "Iterator",
+    "localStorage",
+    "MessageChannel",
+    "navigator",
+    "WebAssembly",
+  ],
+  properties: [
+    { property: "toSorted" },
+    { property: "throwIfAborted" },
+    { object: "Array", property: "fromAsync" },
+    { object: "Map", property: "groupBy" },
+    { object: "Object", property: "groupBy" },
+    {
+      object: "Intl",
+      allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"],
+    },
+  ],
+};
+
 const forbidImports = (...paths) => ({
   "no-restricted-imports": ["error", { paths }],
 });
@@ -158,6 +183,14 @@ export default [
         importNames: ["Platform", "Alert"],
         message: "Use a platform twin, or a dialog.",
       }),
+    },
+  },
+  {
+    files: ["app/src/**", "protocol/**"],
+    ignores: ["**/*.web.*", ...TESTS],
+    rules: {
+      "no-restricted-globals": ["error", ...NOT_ON_PHONES.globals],
+      "no-restricted-properties": ["error", ...NOT_ON_PHONES.properties],
     },
   },
   {
