@@ -6,4 +6,5 @@ export const shareStore = createStore(() => ({ share: null }));
 /** What the home-screen widget shows: `{ title, note, rows: [{ name, status, url }] }`. */
 export const widgetStore = createStore(() => ({ content: null }));
 
+/** `isWanted` is null on an Android phone whose owner has yet to answer. */
 export const stayConnectedStore = createStore(() => ({ isWanted: false }));

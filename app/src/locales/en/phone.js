@@ -19,7 +19,10 @@ export default {
   stayConnected: "Stay connected",
   stayConnectedHelp:
     "Get messages at once while the app is closed. Otherwise they can be 15 minutes late, or more.",
-  stayConnectedOffer: "Get messages at once while the app is closed?",
+  stayConnectedOffer: "Get messages at once",
+  stayConnectedOfferHelp:
+    "While the app is closed they can be 15 minutes late, or more. Staying connected uses some battery.",
+  notNow: "Not now",
   connected: "Connected, to bring you messages at once",
 
   shareTitle: "Share to a chat",

@@ -17,12 +17,15 @@ let subscription;
 /** Timers stop in the background, so times are compared. "inactive" is only iOS showing its prompt. */
 function noteAppState(state) {
   if (state === "background") leftAt ??= Date.now();
-  if (state !== "active" || leftAt === null) return;
-  const away = Date.now() - leftAt;
+  if (state !== "active") return lockStore.setState({ isAway: true });
+  const away = leftAt === null ? 0 : Date.now() - leftAt;
   leftAt = null;
   // Setting the clock back must not be a way in.
-  if (away >= GRACE || away < 0)
-    lockStore.setState(({ isEnabled }) => ({ isLocked: isEnabled }));
+  const isOverdue = away >= GRACE || away < 0;
+  lockStore.setState(({ isEnabled, isLocked }) => ({
+    isAway: false,
+    isLocked: isLocked || (isEnabled && isOverdue),
+  }));
 }
 
 /** Resolves to whether the app is now open. */

@@ -1,3 +1,4 @@
+import { runInNewContext } from "node:vm";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { disk } from "expo-file-system";
 import * as Linking from "expo-linking";
@@ -50,12 +51,26 @@ const openLink = (url) => act(async () => Linking.arrive(url));
 const screenName = () => navigationRef.getCurrentRoute().name;
 const findSwitch = (name) => screen.findByRole("switch", { name });
 
-/** Everything that the widget was last given, as text. */
+/** As in the widget's own process, where its layout is text with only @expo/ui in scope. */
+function drawIosWidget(props) {
+  const jsx = (type, fields) => fields;
+  const layout = runInNewContext(`(${createWidget.mock.calls[0][1]})`, {
+    ...require("@expo/ui/swift-ui"),
+    ...require("@expo/ui/swift-ui/modifiers"),
+    _jsx: jsx,
+    _jsxs: jsx,
+  });
+  return layout(props, { widgetFamily: "systemMedium", colorScheme: "dark" });
+}
+
+/** Everything that the widget last drew, as text. */
 const widget = () =>
   JSON.stringify(
     isAndroid
       ? NativeModules.AndroidWidget.drawWidgetById.mock.lastCall[0]
-      : createWidget.mock.results[0].value.updateSnapshot.mock.lastCall[0],
+      : drawIosWidget(
+          createWidget.mock.results[0].value.updateSnapshot.mock.lastCall[0],
+        ),
   );
 const expectWidget = (text) => waitFor(() => expect(widget()).toContain(text));
 
@@ -71,8 +86,9 @@ async function turnLockOn() {
   await press("Back");
 }
 
-async function leaveFor(ms) {
+async function leaveFor(ms, returnLink) {
   await moveApp("background");
+  if (returnLink) await openLink(returnLink);
   const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + ms);
   await moveApp("active");
   clock.mockRestore();
@@ -86,14 +102,16 @@ describe("the lock", () => {
     authenticateAsync.mockClear();
 
     await moveApp("inactive");
+    expect(screen.queryByRole("button", { name: /^Trip/ })).toBeNull();
     await leaveFor(30 * SECOND);
+    expect(screen.getByRole("button", { name: /^Trip/ })).toBeVisible();
     expect(authenticateAsync).not.toHaveBeenCalled();
 
     authenticateAsync.mockResolvedValueOnce({ success: false });
-    await leaveFor(2 * MINUTE);
+    // Both systems hand over a link before they say that the app is back.
+    await leaveFor(2 * MINUTE, `groupchat://g/${group.id}`);
     await screen.findByText("That did not unlock it. Try again.");
     expect(screen.queryByRole("button", { name: /^Trip/ })).toBeNull();
-    await openLink(`groupchat://g/${group.id}`);
     expect(screenName()).toBe("Home");
 
     await press("Unlock");
@@ -257,8 +275,10 @@ onAndroid(
     await setUpPhone();
     setAndroidVersion(33);
     await launchToHome();
+    await press("Stay connected");
+    expect(screen.queryByText("Not now")).toBeNull();
     await press("Settings");
-    fireEvent.press(await findSwitch(/^Stay connected/));
+    expect(await findSwitch(/^Stay connected/)).toBeChecked();
     await waitFor(() => expect(notifee.displayNotification).toHaveBeenCalled());
     expect(notifee.displayNotification.mock.lastCall[0].android).toMatchObject({
       asForegroundService: true,
@@ -270,3 +290,12 @@ onAndroid(
     expect(notifee.stopForegroundService).toHaveBeenCalled();
   },
 );
+
+onAndroid("stops offering to stay connected once told no", async () => {
+  await setUpPhone();
+  await launchToHome();
+  await press("Not now");
+  await killApp();
+  await launchToHome();
+  expect(screen.queryByText("Not now")).toBeNull();
+});

@@ -10,7 +10,7 @@ import { stayConnectedStore } from "@/store/phone";
 import { restoreSession } from "../accounts/session";
 import { accountStorage } from "../accountStorage";
 import { whileSignedIn } from "../lifecycle";
-import { showError, showToast } from "../toast";
+import { showError } from "../toast";
 
 const NAME = "stayConnected";
 
@@ -73,23 +73,13 @@ notifee.registerForegroundService(async () => {
 notifee.onBackgroundEvent(async () => {});
 
 stayConnectedStore.subscribe(follow);
-
-notificationsStore.subscribe(({ permission }, before) => {
-  // The permission is reread at each return to the app, which is also when the service may start.
-  follow();
-  const wasJustGiven =
-    permission === "granted" && ![null, "granted"].includes(before.permission);
-  if (wasJustGiven && !stayConnectedStore.getState().isWanted)
-    showToast(strings.phone.stayConnectedOffer, {
-      label: strings.phone.stayConnected,
-      onPress: () => setStayConnected(true),
-    });
-});
+// The permission is reread at each return to the app, which is also when the service may start.
+notificationsStore.subscribe(follow);
 
 whileSignedIn({
   start: async () =>
     stayConnectedStore.setState({
-      isWanted: Boolean(await accountStorage.get(NAME)),
+      isWanted: await accountStorage.get(NAME),
     }),
   stop: () => stayConnectedStore.setState({ isWanted: false }),
 });

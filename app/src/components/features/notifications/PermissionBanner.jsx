@@ -6,6 +6,7 @@ import { strings } from "@/locales";
 import { openSystemSettings } from "@/services/notifications/permission";
 import { requestPermission } from "@/services/notifications/permissionWatch";
 import { notificationsStore } from "@/store/notifications";
+import StayConnectedOffer from "./StayConnectedOffer";
 
 const words = strings.notifications;
 
@@ -17,12 +18,11 @@ const REMEDIES = {
   unsupported: { help: words.unsupported },
 };
 
-/** Shown while this device may not notify, with the way to allow it. */
+/** Shown while this device may not notify, or only late, with the way to mend that. */
 const PermissionBanner = () => {
-  const remedy = useStore(
-    notificationsStore,
-    ({ permission }) => REMEDIES[permission],
-  );
+  const { permission } = useStore(notificationsStore);
+  if (permission === "granted") return <StayConnectedOffer />;
+  const remedy = REMEDIES[permission];
   if (!remedy) return null;
   const { title, onPress, help = words.bannerHelp } = remedy;
 

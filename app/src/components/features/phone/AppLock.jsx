@@ -1,18 +1,21 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { lockStore } from "@/store/lock";
+import { isVeiled, lockStore } from "@/store/lock";
 import LockScreen from "./LockScreen";
 import TopLayer from "./TopLayer";
 
-/** Covers the app while it is locked. What lies beneath stays mounted, so nothing typed is lost. */
+/** Hides the app while it is locked, and from the task switcher. What lies beneath stays mounted, so nothing typed is lost. */
 const AppLock = ({ children }) => {
   const isLocked = useStore(lockStore, (lock) => lock.isLocked);
+  const isHidden = useStore(lockStore, isVeiled);
 
   return (
     <>
       <View
-        aria-hidden={isLocked}
-        style={[styles.app, isLocked && styles.hidden]}
+        // Otherwise hiding it would move every native screen to a new parent.
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={[styles.app, isHidden && styles.hidden]}
       >
         {children}
       </View>
