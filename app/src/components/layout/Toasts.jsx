@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastProvider } from "react-native-toast-notifications";
 import ActionButton from "@/components/ui/ActionButton";
@@ -27,16 +28,21 @@ const ToastPill = ({ message, data: { action }, onHide }) => {
 
 const renderToast = (toast) => <ToastPill {...toast} />;
 
-const Toasts = ({ children }) => (
-  <ToastProvider
-    placement="bottom"
-    offsetBottom={useSafeAreaInsets().bottom + COMPOSER_CLEARANCE}
-    swipeEnabled={false}
-    renderToast={renderToast}
-  >
-    {children}
-  </ToastProvider>
-);
+const Toasts = ({ children }) => {
+  const keyboard = useKeyboardState(({ height }) => height);
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <ToastProvider
+      placement="bottom"
+      offsetBottom={Math.max(keyboard, bottom) + COMPOSER_CLEARANCE}
+      swipeEnabled={false}
+      renderToast={renderToast}
+    >
+      {children}
+    </ToastProvider>
+  );
+};
 
 const stylesFor = ({ colors, radius, size, space }) => ({
   pill: {

@@ -13,6 +13,7 @@ const WelcomeCard = ({ children }) => {
     <View style={styles.fill}>
       <Gradient colors={colors.welcome} />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={{ marginTop: top, marginBottom: bottom }}
         contentContainerStyle={styles.middle}
       >
