@@ -72,24 +72,30 @@ export class GroupAccess {
     );
   }
 
+  #channelsShownOnlyHere(userId, other) {
+    return this.channelIdsShownTo(userId).filter(
+      (id) => !other.shows(userId, id),
+    );
+  }
+
   /** For each person whose view differs from `before`: their role and the channels gained and lost. */
   *changesSince(
     before,
     userIds = new Set([...before.roles.keys(), ...this.roles.keys()]),
   ) {
     const hasSameChannels = this.hasSameChannelsAs(before);
+    // What someone sees follows from their role, so a crowd needs working out once.
+    const byRoles = {};
     for (const userId of userIds) {
       const [oldRole, role] = [
         before.roles.get(userId),
         this.roles.get(userId),
       ];
       if (hasSameChannels && role === oldRole) continue;
-      const gained = this.channelIdsShownTo(userId).filter(
-        (id) => !before.shows(userId, id),
-      );
-      const lost = before
-        .channelIdsShownTo(userId)
-        .filter((id) => !this.shows(userId, id));
+      const { gained, lost } = (byRoles[`${oldRole} ${role}`] ??= {
+        gained: this.#channelsShownOnlyHere(userId, before),
+        lost: before.#channelsShownOnlyHere(userId, this),
+      });
       if (role !== oldRole || gained.length + lost.length > 0)
         yield { userId, oldRole, role, gained, lost };
     }
