@@ -35,9 +35,17 @@ describe("the command", { concurrency: true }, () => {
     assert.deepEqual([code, existsSync(DATA_DIR)], [1, false]);
   });
 
+  test("does not pass over a mistyped setting", async () => {
+    const file = join(temporaryFolder(), "settings.env");
+    writeFileSync(file, "SIGNUP=invite\n");
+    const { code, output } = await runCommand({}, "invite", "--settings", file);
+    assert.equal(code, 1);
+    assert.match(output, /^SIGNUP, in .* is not a setting/);
+  });
+
   test("reads settings from a file, and will not serve plain HTTP to others", async () => {
     const file = join(temporaryFolder(), "settings.env");
-    writeFileSync(file, "# Everyone\nHOST=0.0.0.0\n");
+    writeFileSync(file, "  # PORT=80\n \nHOST=0.0.0.0\n# PORT=81");
     const { code, output } = await runCommand(
       { HOST: undefined },
       "serve",

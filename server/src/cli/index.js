@@ -18,12 +18,18 @@ function describeSettings() {
   return ["", "Settings:", ...lines].join("\n");
 }
 
-/** What the environment already holds comes first. */
+/** What the environment already holds comes first. A mistyped name would leave a default in force unseen. */
 function loadSettings(path) {
-  for (const [name, value] of Object.entries(
-    parseEnv(readFileSync(path, "utf8")),
-  ))
+  // Node 20 misreads what follows an indent, and a comment on an unfinished last line.
+  const text = readFileSync(path, "utf8").replace(/^\s+/gm, "");
+  const settings = parseEnv(`${text}\n`);
+  for (const [name, value] of Object.entries(settings)) {
+    if (!Object.hasOwn(SETTINGS, name))
+      throw new SetupError(
+        `${name}, in ${path}, is not a setting. See group-chat --help.`,
+      );
     process.env[name] ??= value;
+  }
 }
 
 program
