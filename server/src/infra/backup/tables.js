@@ -6,7 +6,7 @@ import { pipeline } from "node:stream/promises";
 import { toJson } from "../database/index.js";
 
 /** Keeps an insert under both engines' limits on parameters. */
-const ROWS_PER_INSERT = 500;
+const ROWS_AT_ONCE = 500;
 
 /** From what JSON makes of a value back to what a query takes, by type of column. */
 const REVIVERS = { json: toJson, bytea: (value) => Buffer.from(value.data) };
@@ -24,10 +24,14 @@ export async function listTables(db) {
 export async function writeTable(folder, table, rows) {
   let count = 0;
   async function* lines() {
+    let text = "";
     for await (const row of rows) {
-      count += 1;
-      yield `${JSON.stringify(row)}\n`;
+      text += `${JSON.stringify(row)}\n`;
+      if (++count % ROWS_AT_ONCE > 0) continue;
+      yield text;
+      text = "";
     }
+    yield text;
   }
   await pipeline(
     lines,
@@ -53,7 +57,7 @@ export async function loadTable(tx, folder, { name, columns }) {
     for (const [column, revive] of revived)
       if (row[column] !== null) row[column] = revive(row[column]);
     count += 1;
-    if (batch.push(row) === ROWS_PER_INSERT) await insertBatch();
+    if (batch.push(row) === ROWS_AT_ONCE) await insertBatch();
   }
   if (batch.length > 0) await insertBatch();
   return count;
