@@ -60,5 +60,7 @@ export function createAccessCache({ db, clock }) {
     /** Whatever is in memory, for writes that check the version in their own commit. */
     assumed: async (groupId) => cached.get(groupId) ?? current(groupId),
     groupIdOf: (channelId) => groupIds.fetch(channelId),
+    /** Like `assumed`, by channel and with no waiting: undefined unless it is in memory. */
+    heldFor: (channelId) => cached.get(groupIds.get(channelId)),
   };
 }

@@ -14,6 +14,7 @@ export function setUp(parts) {
     change: createChange({ ...parts, cache, audience }),
     groupIdOf: cache.groupIdOf,
     assumed: cache.assumed,
+    heldFor: cache.heldFor,
 
     /** A group's access as the database has it now. One that does not exist allows nothing. */
     ofGroup: cache.current,

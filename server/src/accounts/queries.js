@@ -1,5 +1,4 @@
 import { inChunks } from "../infra/collections.js";
-import { prepare } from "../infra/database/prepared.js";
 import { withSearchName } from "../infra/database/search.js";
 
 const PERSON = ["id", "displayName", "avatarUrl"];
@@ -12,17 +11,10 @@ export const findProfile = (db, userId) =>
     .where("id", "=", userId)
     .executeTakeFirst();
 
-const listOneProfile = prepare((db, slot) =>
-  db.selectFrom("users").select(PROFILE).where("id", "=", slot("userId")),
-);
-
-/** Each new message needs one, so that case is prepared. */
 export const listProfiles = (db, userIds) =>
-  userIds.length === 1
-    ? listOneProfile(db, { userId: userIds[0] })
-    : inChunks(userIds, (ids) =>
-        db.selectFrom("users").select(PROFILE).where("id", "in", ids).execute(),
-      );
+  inChunks(userIds, (ids) =>
+    db.selectFrom("users").select(PROFILE).where("id", "in", ids).execute(),
+  );
 
 export const updateUser = (db, userId, changes) =>
   db

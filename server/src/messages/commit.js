@@ -50,19 +50,16 @@ export function createCommit({ db, clock, access, media }) {
     const byChannel = [...groupBy(accepted, ({ row }) => row.channelId)].sort(
       ([a], [b]) => (a < b ? -1 : 1),
     );
-    const statements = byChannel.flatMap(([channelId, sends]) => [
-      queries.reserveNumbers.bind(db, {
-        channelId,
-        positions: sends.length,
-        revisions: sends.length,
-      }),
-      ...sends.map(({ row, groupAccess }, index) =>
-        queries.bindInsert(db, row, {
-          fromEnd: sends.length - index - 1,
-          accessVersion: groupAccess.version,
-        }),
-      ),
-    ]);
+    const statements = [];
+    for (const [channelId, sends] of byChannel) {
+      let left = sends.length;
+      const counts = { channelId, positions: left, revisions: left };
+      statements.push(queries.reserveNumbers.bind(db, counts));
+      for (const { row, groupAccess } of sends)
+        statements.push(
+          queries.bindInsert(db, row, --left, groupAccess.version),
+        );
+    }
     const results = await commitTogether(target, statements);
 
     let at = 0;
@@ -92,8 +89,10 @@ export function createCommit({ db, clock, access, media }) {
   async function commitHastily(sends) {
     const accepted = [];
     for (const send of sends) {
-      const groupId = await access.groupIdOf(send.channelId);
-      accepted.push(await accept(send, await access.assumed(groupId)));
+      const groupAccess =
+        access.heldFor(send.channelId) ??
+        (await access.ofChannel(send.channelId));
+      accepted.push(await accept(send, groupAccess));
     }
     await store(accepted);
     return accepted;

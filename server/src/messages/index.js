@@ -30,7 +30,6 @@ export function setUp(parts) {
   const marks = createMarks({ ...parts, locator, ticks });
   const typing = createTyping(parts);
 
-  events.on("sent", locator.remember);
   events.on("sent", ({ authorId, channelId }) =>
     typing.stop(authorId, channelId),
   );

@@ -2,25 +2,33 @@ import { LRUCache } from "lru-cache";
 import { distinct } from "../infra/collections.js";
 import * as queries from "./queries.js";
 
-/** Finds the channel and position of messages. Most receipts name one that this node has just stored. */
-export function createLocator({ db }) {
+/** Finds the position of the message that a receipt names. Most name one that this node has just delivered. */
+export function createLocator({ db, access }) {
   const recent = new LRUCache({ max: 10_000 });
 
-  return {
-    remember: ({ id, channelId, position }) =>
-      void recent.set(id, { channelId, position }),
+  access.audience.events.on("delivered", ({ type, message }) => {
+    if (type !== "message.new") return;
+    const { id, channelId, position } = message;
+    recent.set(id, { channelId, position });
+  });
 
-    /** A map by id, without those that do not exist. */
-    async locate(messageIds) {
-      const found = new Map();
-      const unknown = [];
-      for (const id of distinct(messageIds)) {
-        if (recent.has(id)) found.set(id, recent.peek(id));
-        else unknown.push(id);
-      }
-      for (const row of await queries.listPositions(db, unknown))
-        found.set(row.id, row);
-      return found;
+  return {
+    /** Sets each receipt's `position`, and leaves out those whose channel has no such message. */
+    async place(receipts) {
+      const places = receipts.map(({ messageId }) => recent.peek(messageId));
+      const unknown = receipts.filter((_, at) => !places[at]);
+      const rows = await queries.listPositions(
+        db,
+        distinct(unknown.map(({ messageId }) => messageId)),
+      );
+      const stored = new Map(rows.map((row) => [row.id, row]));
+
+      receipts.forEach((receipt, at) => {
+        const place = places[at] ?? stored.get(receipt.messageId);
+        if (place?.channelId === receipt.channelId)
+          receipt.position = place.position;
+      });
+      return receipts.filter(({ position }) => position > 0);
     },
   };
 }

@@ -3,7 +3,33 @@ import { toIso } from "../infra/clock.js";
 import { distinct } from "../infra/collections.js";
 import * as queries from "./queries.js";
 
-/** Makes the function that turns rows into the messages that clients get. Plain text costs one query, for names. */
+/** A stored row as the message that clients get. */
+export const toMessage = (
+  row,
+  { groupId, personOf, attachments = [], parent = null },
+) => ({
+  id: row.id,
+  clientId: row.clientId,
+  groupId,
+  channelId: row.channelId,
+  position: row.position,
+  revision: row.revision,
+  kind: row.kind,
+  authorId: row.authorId,
+  author: personOf(row.authorId),
+  text: row.text,
+  parentId: row.parentId,
+  parent,
+  mentions: row.mentions ?? [],
+  mentioned: row.mentions?.map(personOf) ?? [],
+  attachments,
+  reactions: row.reactions ?? {},
+  createdAt: toIso(row.createdAt),
+  editedAt: toIso(row.editedAt ?? null),
+  deletedAt: toIso(row.deletedAt ?? null),
+});
+
+/** Makes the function that turns rows into messages, looking up their people, files and quotes. */
 export const createPresent =
   ({ db, access, accounts, media }) =>
   async (rows) => {
@@ -27,30 +53,16 @@ export const createPresent =
     for (const channelId of distinct(rows.map((row) => row.channelId)))
       groupIds.set(channelId, await access.groupIdOf(channelId));
 
-    const toMessage = (row, parent = null) => ({
-      id: row.id,
-      clientId: row.clientId,
-      groupId: groupIds.get(row.channelId),
-      channelId: row.channelId,
-      position: row.position,
-      revision: row.revision,
-      kind: row.kind,
-      authorId: row.authorId,
-      author: people.get(row.authorId),
-      text: row.text,
-      parentId: row.parentId,
-      parent,
-      mentions: row.mentions ?? [],
-      mentioned: (row.mentions ?? []).map((userId) => people.get(userId)),
-      attachments: attachments.get(row.id) ?? [],
-      reactions: row.reactions ?? {},
-      createdAt: toIso(row.createdAt),
-      editedAt: toIso(row.editedAt ?? null),
-      deletedAt: toIso(row.deletedAt ?? null),
-    });
+    const complete = (row, parent) =>
+      toMessage(row, {
+        groupId: groupIds.get(row.channelId),
+        personOf: (userId) => people.get(userId),
+        attachments: attachments.get(row.id),
+        parent,
+      });
 
     const quotes = new Map(
-      parentRows.map((row) => [row.id, quoteOf(toMessage(row))]),
+      parentRows.map((row) => [row.id, quoteOf(complete(row))]),
     );
-    return rows.map((row) => toMessage(row, quotes.get(row.parentId)));
+    return rows.map((row) => complete(row, quotes.get(row.parentId)));
   };

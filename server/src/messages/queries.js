@@ -45,7 +45,6 @@ const GIVEN_COLUMNS = [
   "clientId",
   "text",
   "parentId",
-  "mentions",
   "attachmentCount",
   "createdAt",
 ];
@@ -56,10 +55,13 @@ const insertMessage = prepare((db, slot) => {
       .selectFrom("channels")
       .innerJoin("groups", "groups.id", "channels.groupId")
       .select((eb) => eb(column, "-", slot("fromEnd")).as("number"))
-      .where("channels.id", "=", slot("channelId"))
+      .where("channels.id", "=", slot("row", "channelId"))
       .where("accessVersion", "=", slot("accessVersion"));
   return db.insertInto("messages").values({
-    ...Object.fromEntries(GIVEN_COLUMNS.map((name) => [name, slot(name)])),
+    ...Object.fromEntries(
+      GIVEN_COLUMNS.map((name) => [name, slot("row", name)]),
+    ),
+    mentions: slot("mentions"),
     position: reserved("lastPosition"),
     revision: reserved("lastRevision"),
   });
@@ -69,10 +71,11 @@ const insertMessage = prepare((db, slot) => {
  * The row takes the reserved numbers `fromEnd` before the channel's last. Once the group has moved past
  * `accessVersion` it gets none, which fails the commit.
  */
-export const bindInsert = (db, row, numbering) =>
+export const bindInsert = (db, row, fromEnd, accessVersion) =>
   insertMessage.bind(db, {
-    ...row,
-    ...numbering,
+    row,
+    fromEnd,
+    accessVersion,
     mentions: toJsonOrNull(row.mentions),
   });
 

@@ -80,6 +80,26 @@ describe("ticks and typing", () => {
     await soon(() => ticksOn(a).includes("delivered 1"));
   });
 
+  it("counts a member's receipt that arrives with further ones from strangers", async () => {
+    const { people, channelId, links } = await place(["Ada", "Ben"]);
+    const [ada, ben] = people;
+    const strangers = await server.people("Cy", "Di", "Eve");
+    const first = await ada.post(channelId, "one");
+    const second = await ada.post(channelId, "two");
+    const confirm = ({ id }, { id: messageId }) =>
+      server.parts.messages.mark(
+        id,
+        { channelId, messageId },
+        { isRead: false },
+      );
+
+    for (const stranger of strangers) confirm(stranger, second);
+    confirm(ben, first);
+
+    await soon(() => ticksOn(links[0]).length > 0);
+    assert.deepEqual(ticksOn(links[0]), ["delivered 1"]);
+  });
+
   it("counts readers in a group of more than 50", async () => {
     const names = Array.from(
       { length: MAX_MEMBERS_FOR_READ_TICK + 1 },

@@ -74,6 +74,9 @@ export async function setUp(parts) {
     /** Only for people who have a link to this node. */
     isHidden: (userId) => profiles.appearanceOf(userId).isHidden,
 
+    /** The name and picture of someone who has a link to this node, from memory. */
+    personOf: (userId) => profiles.appearanceOf(userId)?.person,
+
     /** The counts on a member's card. */
     countsFor: async (userId, groupId) => ({
       hereCount: await countOthers(userId, groupId),

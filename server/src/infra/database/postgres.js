@@ -1,4 +1,4 @@
-import { PostgresDialect, sql } from "kysely";
+import { PostgresAdapter, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 import { SECOND } from "#protocol/limits";
 
@@ -17,9 +17,26 @@ const optionsFor = ({ databaseUrl }) => ({
   types,
 });
 
+/** The whole transaction leaves at once. After a failed statement, PostgreSQL takes the commit as a rollback. */
+async function commitTogether(pool, queries) {
+  const client = await pool.connect();
+  const statements = queries.map(({ number, sql, parameters }) => ({
+    name: `prepared_${number}`,
+    text: sql,
+    values: parameters,
+  }));
+  const answers = ["begin", ...statements, "commit"].map((statement) =>
+    client.query(statement),
+  );
+  await Promise.allSettled(answers);
+  client.release();
+  return (await Promise.all(answers)).slice(1, -1).map(({ rows }) => rows);
+}
+
 export function createDialect(config, log) {
   const pool = new pg.Pool({
     ...optionsFor(config),
+    pipeline: true,
     // A node that lost power would otherwise hold its groups' locks for hours.
     idle_in_transaction_session_timeout: 30 * SECOND,
   });
@@ -28,7 +45,12 @@ export function createDialect(config, log) {
     log.warn({ err: error }, "database connection lost");
   pool.on("error", report);
   pool.on("connect", (client) => client.on("error", report));
-  return new PostgresDialect({ pool });
+  const adapter = Object.assign(new PostgresAdapter(), {
+    commitTogether: (queries) => commitTogether(pool, queries),
+  });
+  return Object.assign(new PostgresDialect({ pool }), {
+    createAdapter: () => adapter,
+  });
 }
 
 /** Every table as it stood at this moment, read a little at a time while writing goes on. */

@@ -57,11 +57,7 @@ function createDriver(path) {
     beginTransaction: (connection) => connection.begin(),
     commitTransaction: (connection) => connection.commit(),
     rollbackTransaction: (connection) => connection.rollback(),
-    commitTogether: (queries) =>
-      writer.askAlone(
-        "together",
-        queries.map(({ sql, parameters }) => [sql, parameters]),
-      ),
+    commitTogether: (queries) => writer.commitTogether(queries),
     async destroy() {
       reader.close();
       await writer.close();

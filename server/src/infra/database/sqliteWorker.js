@@ -12,10 +12,17 @@ database.pragma("wal_autocheckpoint = 10000");
 
 const run = createStatementRunner(database);
 
+const numbered = new Map();
+
 const COMMANDS = {
   alone: run,
-  together: database.transaction((queries) =>
-    queries.map(([sql, parameters]) => run(sql, parameters).rows),
+  learn: (number, sql) => void numbered.set(number, sql),
+  together: database.transaction((json) =>
+    JSON.stringify(
+      JSON.parse(json).map(
+        ([number, parameters]) => run(numbered.get(number), parameters).rows,
+      ),
+    ),
   ).immediate,
   // Beginning with the first statement saves every transaction a trip between threads.
   inTransaction(sql, parameters) {

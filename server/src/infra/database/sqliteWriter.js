@@ -10,7 +10,8 @@ export async function startWriter(path) {
 
   const unanswered = [];
   let unsent = [];
-  let lastTurn = Promise.resolve();
+  /** The first has the turn, and the others wait for it. */
+  const turns = [];
 
   worker.on("message", (answers) => {
     for (const { result, error } of answers) {
@@ -32,16 +33,35 @@ export async function startWriter(path) {
       if (unsent.push(request) === 1) process.nextTick(flush);
     });
 
+  function endTurn() {
+    turns.shift();
+    turns[0]?.(endTurn);
+  }
+
   /** Resolves, once every earlier turn has ended, to the function that ends this one. */
   const takeTurn = () =>
-    new Promise((begin) => {
-      lastTurn = lastTurn.then(() => new Promise(begin));
-    });
+    new Promise((begin) => turns.push(begin) === 1 && begin(endTurn));
 
-  /** One request in a turn of its own. */
-  async function askAlone(...request) {
-    const endTurn = await takeTurn();
-    return ask(...request).finally(endTurn);
+  /** One request outside any transaction. The worker keeps the order, so its turn is over once it is made. */
+  function askAlone(...request) {
+    if (turns.length === 0) return ask(...request);
+    return takeTurn().then(() => {
+      const answer = ask(...request);
+      endTurn();
+      return answer;
+    });
+  }
+
+  const learned = new Set();
+
+  /** Statements go by number and values as JSON, which cross between threads faster than objects do. */
+  async function commitTogether(queries) {
+    for (const { number, sql } of queries) {
+      if (!learned.has(number)) ask("learn", number, sql);
+      learned.add(number);
+    }
+    const bound = queries.map(({ number, parameters }) => [number, parameters]);
+    return JSON.parse(await askAlone("together", JSON.stringify(bound)));
   }
 
   async function close() {
@@ -50,5 +70,5 @@ export async function startWriter(path) {
     await worker.terminate();
   }
 
-  return { ask, askAlone, takeTurn, close };
+  return { ask, askAlone, commitTogether, takeTurn, close };
 }

@@ -1,9 +1,10 @@
 /** Turns a client's text frames into calls of the areas' handlers. */
+import { z } from "zod";
 import { invalid, parseOrRefuse, tooFast, toRefusal } from "../errors.js";
 
 function readEvent(data) {
   try {
-    return JSON.parse(data) ?? {};
+    return JSON.parse(data.toString()) ?? {};
   } catch {
     throw invalid("A text frame must be one JSON event.");
   }
@@ -55,6 +56,11 @@ export function createDispatch({ clock, log }) {
      * Adds a client event: `{ type, summary, fields, handle(connection, fields) }`.
      * A failure is answered with an `error` event, or by `refuse(connection, event, error)`.
      */
-    event: (handler) => void handlers.set(handler.type, handler),
+    event({ fields, ...handler }) {
+      handlers.set(handler.type, {
+        ...handler,
+        fields: fields && z.compile(fields),
+      });
+    },
   };
 }
