@@ -219,3 +219,24 @@ test("the keyboard does all that gestures do, another device follows, and a fail
   await cardOf(other, "A").press("Enter");
   await expect(button(other, /^general/)).toBeVisible();
 });
+
+test("a long Home draws only the cards in reach, and Tab still passes through them all", async ({
+  server,
+  open,
+}) => {
+  const names = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
+  const page = await open(await withGroups(server, names));
+  await cardOf(page, "A").focus();
+  await expect(cardOf(page, "Z")).toHaveCount(0);
+  await expect(page.getByRole("listitem").first()).toHaveAttribute(
+    "aria-setsize",
+    "26",
+  );
+
+  for (const name of names.slice(1)) {
+    await expect(cardOf(page, name)).toBeAttached();
+    await page.keyboard.press("Tab");
+    await page.keyboard.press("Tab");
+    await expect(cardOf(page, name)).toBeFocused();
+  }
+});

@@ -8,8 +8,8 @@ const FASTEST_STEP = 20;
 
 const pull = (distance) => Math.min(1, Math.max(0, 1 - distance / EDGE));
 
-/** Lets a held card scroll its list. `scrollProps` go on the ScrollView. */
-export function useEdgeScroll() {
+/** Lets a held card scroll its list. `scrollProps` go on the ScrollView, and `onOffset` hears of all scrolling. */
+export function useEdgeScroll(onOffset) {
   const top = useHeaderInset();
   const bottom = useWindowDimensions().height;
 
@@ -17,12 +17,14 @@ export function useEdgeScroll() {
     const state = { view: null, offset: 0 };
     state.props = {
       ref: (view) => void (state.view = view),
-      onScroll: ({ nativeEvent }) =>
-        (state.offset = nativeEvent.contentOffset.y),
+      onScroll: ({ nativeEvent }) => {
+        state.offset = nativeEvent.contentOffset.y;
+        onOffset(state.offset);
+      },
       scrollEventThrottle: 16,
     };
     return state;
-  }, []);
+  }, [onOffset]);
 
   return useMemo(
     () => ({

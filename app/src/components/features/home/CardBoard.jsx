@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import {
   ScrollView,
   StyleSheet,
@@ -8,18 +8,19 @@ import {
 import { usePageColumn } from "@/components/layout/usePageColumn";
 import { useOpenPlace } from "@/hooks/groups/useOpenPlace";
 import { useCardDrag } from "@/hooks/home/useCardDrag";
+import { useDrawnBands } from "@/hooks/home/useDrawnBands";
 import { useEdgeScroll } from "@/hooks/home/useEdgeScroll";
 import { useHandling } from "@/hooks/home/useHandling";
 import { gridOf, makingRoom } from "@/services/home/grid";
-import { space } from "@/theme/tokens";
+import { size, space } from "@/theme/tokens";
 import CardCell from "./CardCell";
 import CardMenu from "./CardMenu";
 
-/** A screenful is drawn first, and the rest when there is time. */
-const FIRST_CARDS = 12;
-
-/** A page of cards that can be opened, swiped and dragged, with `header` above them and `children` below. */
-const CardBoard = ({ cards, header, children }) => {
+/**
+ * A page of cards that can be opened, swiped and dragged, with `header` above them and `children` below.
+ * `widest` places the cards until the page has been measured.
+ */
+const CardBoard = ({ cards, widest = size.column, header, children }) => {
   const page = usePageColumn();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(null);
@@ -27,10 +28,10 @@ const CardBoard = ({ cards, header, children }) => {
   const [menuId, setMenuId] = useState(null);
   const openPlace = useOpenPlace();
   const handling = useHandling();
-  const scroll = useEdgeScroll();
-  const drawnCount = useDeferredValue(Infinity, FIRST_CARDS);
+  const { isDrawnAt, noteOffset } = useDrawnBands();
+  const scroll = useEdgeScroll(noteOffset);
 
-  const gridWidth = width ?? windowWidth - 2 * space.small;
+  const gridWidth = width ?? Math.min(windowWidth, widest) - 2 * space.small;
   const grid = useMemo(
     () => gridOf(gridWidth, fontScale),
     [gridWidth, fontScale],
@@ -55,6 +56,18 @@ const CardBoard = ({ cards, header, children }) => {
   // A covered screen on the web measures 0.
   const measure = ({ nativeEvent: { layout } }) =>
     layout.width > 0 && setWidth(layout.width);
+  const cellOf = (card, index) =>
+    ([topId, menuId].includes(card.id) || isDrawnAt(grid.pointOf(index).y)) && (
+      <CardCell
+        key={card.id}
+        card={card}
+        index={held ? makingRoom(index, held) : index}
+        count={cards.length}
+        grid={grid}
+        isOnTop={card.id === topId}
+        board={board}
+      />
+    );
   const menuIndex = cards.findIndex(({ id }) => id === menuId);
 
   return (
@@ -67,16 +80,7 @@ const CardBoard = ({ cards, header, children }) => {
             role="list"
             style={[styles.cards, { height: grid.heightOf(cards.length) }]}
           >
-            {cards.slice(0, drawnCount).map((card, index) => (
-              <CardCell
-                key={card.id}
-                card={card}
-                index={held ? makingRoom(index, held) : index}
-                grid={grid}
-                isOnTop={card.id === topId}
-                board={board}
-              />
-            ))}
+            {cards.map(cellOf)}
           </View>
         )}
         {children}

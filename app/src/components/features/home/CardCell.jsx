@@ -13,7 +13,7 @@ import SwipeHints from "./SwipeHints";
 const LIFT_SCALE = 0.06;
 
 /** A card in its place on the board: it glides when its place changes, and follows a finger away from it. */
-const CardCell = ({ card, index, grid, isOnTop, board }) => {
+const CardCell = ({ card, index, count, grid, isOnTop, board }) => {
   const { gesture, grip, isSwiped, isCarried } = useCardGestures(card, board);
   const { x, y } = grid.pointOf(index);
   const frame = {
@@ -39,7 +39,12 @@ const CardCell = ({ card, index, grid, isOnTop, board }) => {
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <Animated.View role="listitem" style={[styles.cell, frame, place]}>
+      <Animated.View
+        role="listitem"
+        aria-posinset={index + 1}
+        aria-setsize={count}
+        style={[styles.cell, frame, place]}
+      >
         {isSwiped && isOnTop && <SwipeHints card={card} offset={grip.x} />}
         <Animated.View style={[styles.card, away]}>
           <GroupCard
