@@ -1,6 +1,6 @@
 import { colord } from "colord";
 import fc from "fast-check";
-import { blend, placeColors } from "./placeColors";
+import { blend, HALO_OPACITY, placeColors } from "./placeColors";
 import { themes } from "./themes";
 
 const over = (ground, layer) =>
@@ -51,15 +51,19 @@ describe.each(Object.values(themes))("the $name theme", (theme) => {
 
   it("keeps text readable on any two colours that a group picks", () => {
     const reads = (colorA, colorB, along) => {
-      const { gradient, ink, veil, fill, wash } = placeColors(
+      const { gradient, ink, veil, fill, wash, pastel, onPastel } = placeColors(
         { colorA, colorB },
         theme,
       );
       const grounds = [
         over(blend(...gradient, along), veil),
+        over(blend(blend(...gradient, along), "#ffffff", HALO_OPACITY), veil),
         blend(...fill, along),
       ];
       expect(worstContrast(ink, grounds)).toBeGreaterThanOrEqual(4.5);
+      expect(
+        worstContrast(onPastel, [blend(...pastel, along)]),
+      ).toBeGreaterThanOrEqual(4.5);
       expect(
         worstContrast(colors.muted, [blend(...wash, along)]),
       ).toBeGreaterThanOrEqual(4.5);

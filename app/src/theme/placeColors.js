@@ -5,10 +5,16 @@ import a11y from "colord/plugins/a11y";
 extend([a11y]);
 
 const MIN_CONTRAST = 4.6;
+/** More than text needs, so that a wash stays behind the cards and bubbles that lie on it. */
+const WASH_CONTRAST = 7;
+const PASTEL_WHITE = 0.45;
 const WHITE = "#ffffff";
 const NIGHT = "#06141f";
 const STEPS = Array.from({ length: 51 }, (_, step) => step / 50);
 const SAMPLES = [0, 0.25, 0.5, 0.75, 1];
+
+/** How white each ring of light around a card's emoji is. Words may lie over the outermost. */
+export const HALO_OPACITY = 0.07;
 
 /** What `top` looks like at `opacity` over `ground`. Screens blend in sRGB, and so does this. */
 export function blend(ground, top, opacity) {
@@ -32,9 +38,24 @@ function veilOpacity([from, to], veil, ink) {
   );
 }
 
-function veiled(gradient, veil, ink) {
-  const opacity = veilOpacity(gradient, veil, ink);
-  return gradient.map((color) => blend(color, veil, opacity));
+/** A dark veil alone turns orange to mud, so a colour is also deepened, which keeps it rich. */
+const deepened = (color, ink, contrast = MIN_CONTRAST) => {
+  const shadeAt = (share) =>
+    blend(
+      colord(color)
+        .darken(share * 0.6)
+        .toHex(),
+      NIGHT,
+      share,
+    );
+  return shadeAt(
+    STEPS.find((share) => colord(shadeAt(share)).contrast(ink) >= contrast),
+  );
+};
+
+function paled(gradient, ink, least = 0) {
+  const opacity = Math.max(least, veilOpacity(gradient, WHITE, ink));
+  return gradient.map((color) => blend(color, WHITE, opacity));
 }
 
 function derive(gradient, { name, colors }) {
@@ -44,15 +65,28 @@ function derive(gradient, { name, colors }) {
       ? NIGHT
       : WHITE;
   const veil = ink === WHITE ? NIGHT : WHITE;
+  const underWords =
+    ink === WHITE
+      ? gradient.map((color) => blend(color, WHITE, HALO_OPACITY))
+      : gradient;
   return {
     /** The colours as picked. Text on them is `ink`, over `veil`. */
     gradient,
     ink,
-    veil: withOpacity(veil, veilOpacity(gradient, veil, ink)),
-    /** The gradient with its veil already in it, for my bubbles. */
-    fill: veiled(gradient, veil, ink),
+    veil: withOpacity(veil, veilOpacity(underWords, veil, ink)),
+    /** The gradient made fit for `ink` with no veil, for my bubbles. */
+    fill:
+      ink === WHITE
+        ? gradient.map((color) => deepened(color, ink))
+        : paled(gradient, ink),
     /** Behind the top of the group's screens, under the theme's own text colours. */
-    wash: veiled(gradient, name === "dark" ? NIGHT : WHITE, colors.muted),
+    wash:
+      name === "dark"
+        ? gradient.map((color) => deepened(color, colors.muted, WASH_CONTRAST))
+        : paled(gradient, colors.muted),
+    /** Pale, for a face with no photo, so that it stands out on any card. */
+    pastel: paled(gradient, NIGHT, PASTEL_WHITE),
+    onPastel: NIGHT,
   };
 }
 

@@ -7,9 +7,9 @@ const WASH_HEIGHT = 420;
 
 /** How far along the group's gradient, and how strong, from the top down. Eased, so that no edge shows. */
 const FADE = [
-  [0.15, 1],
-  [0.45, 0.85],
-  [0.75, 0.58],
+  [0.4, 1],
+  [0.65, 0.85],
+  [0.85, 0.58],
   [1, 0.3],
   [1, 0.1],
   [1, 0],

@@ -13,7 +13,7 @@ const initialOf = (name) =>
 
 /** A person as a disc: their photo, over their initial on their own colours. */
 const Face = ({ person, size, style }) => {
-  const { fill, ink } = usePlaceColors(paletteOf(person.id));
+  const { pastel, onPastel } = usePlaceColors(paletteOf(person.id));
   const sourceOf = useContext(MediaSourceContext);
 
   return (
@@ -25,10 +25,10 @@ const Face = ({ person, size, style }) => {
         style,
       ]}
     >
-      <Gradient colors={fill} />
+      <Gradient colors={pastel} />
       <Label
-        weight="semibold"
-        color={ink}
+        weight="bold"
+        color={onPastel}
         allowFontScaling={false}
         selectable={false}
         style={{ fontSize: size * 0.45, lineHeight: size * 0.6 }}
