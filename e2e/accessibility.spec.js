@@ -67,8 +67,22 @@ test("a place is made and talked in by keyboard alone", async ({
   }
 
   await enter(button(page, "Create a place").first());
+  const lagoon = page.getByRole("radio", { name: "Lagoon" });
+  await tabTo(lagoon);
+  await page.keyboard.press("Space");
+  await expect(lagoon).toBeChecked();
   await enter(field(page, "Name"), "Trip");
   await enter(button(page, /^general/));
   await enter(field(page, /^Message #/), "no mouse needed");
   await expect.poll(() => messageTexts(page)).toEqual(["no mouse needed"]);
+
+  await test.step("focus returns to where it was, and follows a card into its place", async () => {
+    await enter(button(page, "Back"));
+    await expect(button(page, /^general/)).toBeFocused();
+    await enter(button(page, "Back"));
+    await enter(button(page, /^Trip/));
+    await expect(button(page, /^general/)).toBeVisible();
+    await page.keyboard.press("Tab");
+    await expect(button(page, "Back")).toBeFocused();
+  });
 });

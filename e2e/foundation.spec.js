@@ -125,6 +125,7 @@ test("a card counts unread messages until they are read", async ({
   await ada.post(group.channelId, "one");
   const page = await open(ben);
   await expect(button(page, "Trip, 1 unread")).toBeVisible();
+  await expect(page).toHaveTitle("(1) Group Chat Messenger");
   await ada.post(group.channelId, "two");
   await button(page, "Trip, 2 unread").click();
   await button(page, "general, 2 unread").click();
@@ -133,6 +134,7 @@ test("a card counts unread messages until they are read", async ({
       async () => (await ben.call("GET", `/groups/${group.id}`)).unreadCount,
     )
     .toBe(0);
+  await expect(page).toHaveTitle("Trip");
   await button(page, "Back").click();
   await expect(button(page, /^general/)).toBeVisible();
 });

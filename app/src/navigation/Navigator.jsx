@@ -11,16 +11,17 @@ import { HeaderRowsContext } from "@/context/page";
 import { useTheme } from "@/context/theme";
 import { useIsWide } from "@/context/windowSize";
 import { useIsSignedIn } from "@/hooks/accounts/useSession";
-import { strings } from "@/locales";
 import SignInScreen from "@/screens/SignInScreen";
 import { navigationRef } from "@/services/navigationRef";
+import FocusKeeper from "./FocusKeeper";
 import HeaderRows from "./HeaderRows";
 import { linking } from "./linking";
 import { ROUTES } from "./routes";
+import TabTitle from "./TabTitle";
 
 const Stack = createStackNavigator();
 const HEADER_ROWS = <HeaderRows />;
-const DOCUMENT_TITLE = { formatter: () => strings.common.appName };
+const DOCUMENT_TITLE = { enabled: false };
 
 /** Sign-in stands in for a screen rather than replacing it, so a link still leads there afterwards. */
 const Gate = ({ route, children }) =>
@@ -30,7 +31,11 @@ const Gate = ({ route, children }) =>
     <SignInScreen />
   );
 
-const screenLayout = (props) => <Gate {...props} />;
+const screenLayout = (props) => (
+  <FocusKeeper>
+    <Gate {...props} />
+  </FocusKeeper>
+);
 
 const Navigator = () => {
   const { name, colors } = useTheme();
@@ -46,6 +51,7 @@ const Navigator = () => {
       documentTitle={DOCUMENT_TITLE}
       theme={name === "dark" ? DarkTheme : DefaultTheme}
     >
+      {isSignedIn && <TabTitle />}
       <HeaderRowsContext value={HEADER_ROWS}>
         <Panes side={isWide && isSignedIn && <HomePane />}>
           <Stack.Navigator

@@ -9,8 +9,13 @@ export default {
   emptyHelp:
     "A place is a group that your friends can walk into. Make one, or find one that is open to all.",
   pickTitle: "Walk into a place",
-  pickHelp: "Pick a card to see its channels and who is there.",
+  pickHelp:
+    "A card lights up while someone is there. Pick one to join them, or to be the first.",
+  rightNow: "Right now",
+  walkInto: (name, who) => `Walk into ${name}: ${who}`,
   unread: (count) => `${formatUnread(count)} unread`,
+  tabTitle: (name, unreadCount) =>
+    unreadCount > 0 ? `(${formatUnread(unreadCount)}) ${name}` : name,
   pinned: "pinned",
   options: (name) => `Options for ${name}`,
   pin: ({ pinned }) => (pinned ? "Unpin" : "Pin"),
