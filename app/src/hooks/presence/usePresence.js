@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { NOBODY, openGroupStore, presenceStore } from "@/store/presence";
 
 const useOfGroup = (groupId, select) =>
@@ -16,6 +17,15 @@ export const useFaces = (groupId) => useOfGroup(groupId, ({ faces }) => faces);
 /** `{ count, faces }` for a channel of the group that I am in. */
 export const useChannelPresence = (groupId, channelId) =>
   useOfGroup(groupId, ({ channels }) => channels[channelId] ?? NOBODY);
+
+/** Those of `cards` that have anyone in them, or in their voice room. */
+export const useLitCards = (cards) =>
+  useStore(
+    presenceStore,
+    useShallow((groups) =>
+      cards.filter(({ id }) => groups[id]?.count || groups[id]?.voiceCount),
+    ),
+  );
 
 export const useIsOpenGroup = (groupId) =>
   useStore(openGroupStore, (open) => open.groupId === groupId);

@@ -1,9 +1,20 @@
-import { formatTime } from "../format";
+import { counted, formatTime } from "../format";
 
 const here = (count) => `${count.toLocaleString("en")} here`;
 
+/** "Ada, Ben, Cleo and 2 others are here", from the first few of `count` people. */
+function who(faces, count) {
+  const names = faces.map(({ displayName }) => displayName);
+  if (count > faces.length) names.push(counted(count - faces.length, "other"));
+  const last = names.pop();
+  return count === 1
+    ? `${last} is here`
+    : `${names.join(", ")} and ${last} are here`;
+}
+
 export default {
   here,
+  who,
   inVoice: (count) => `${count} in voice`,
   more: (count) => `+${count.toLocaleString("en")}`,
   whoIsHere: "Who's here",

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import ActionButton from "@/components/ui/ActionButton";
 import Notice from "@/components/ui/Notice";
 import { strings } from "@/locales";
+import CardFan from "./CardFan";
 
 const words = strings.home;
 
@@ -11,7 +12,7 @@ const NoPlaces = ({ hasArchived }) => {
 
   return (
     <Notice
-      icon="home-outline"
+      picture={<CardFan />}
       title={hasArchived ? words.allArchivedTitle : words.emptyTitle}
       help={words.emptyHelp}
     >
