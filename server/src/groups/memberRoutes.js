@@ -83,7 +83,7 @@ export function addMemberRoutes({ http, access, members, ownership }) {
   http.route({
     method: "PUT",
     url: "/groups/:groupId/bans/:userId",
-    summary: "Remove a member and keep them from joining again",
+    summary: "Keep someone from joining, and remove them if they are a member",
     params: ofMember,
     handle: ({ userId, params }) =>
       members.ban(userId, params.groupId, params.userId),

@@ -11,7 +11,14 @@ function demandOver(groupAccess, userId, action, targetId) {
   groupAccess.demand(userId, action, { targetId });
 }
 
-export function createMembers({ db, clock, access, groups, changeRoster }) {
+export function createMembers({
+  db,
+  clock,
+  access,
+  accounts,
+  groups,
+  changeRoster,
+}) {
   /** `demandEntry(tx)` refuses unless the door that the person came by is open. Joining twice is harmless. */
   async function join(userId, groupId, demandEntry) {
     if (!(await access.ofGroup(groupId)).shows(userId)) {
@@ -62,16 +69,22 @@ export function createMembers({ db, clock, access, groups, changeRoster }) {
         return setRole(targetId, role);
       }),
 
-    ban: (userId, groupId, targetId) =>
-      changeRoster(groupId, userId, async ({ tx, before, remove }) => {
-        demandOver(before, userId, "member.remove", targetId);
-        await remove(targetId);
+    /** Leaving first is no escape: someone who is not in the group can be banned too. */
+    async ban(userId, groupId, targetId) {
+      if (!(await accounts.profiles.find(targetId))) throw notFound();
+      await changeRoster(groupId, userId, async ({ tx, before, remove }) => {
+        before.demand(userId, "ban.manage");
+        if (before.shows(targetId)) {
+          before.demand(userId, "member.remove", { targetId });
+          await remove(targetId);
+        }
         await queries.insertBan(tx, {
           groupId,
           userId: targetId,
           createdAt: clock.now(),
         });
-      }),
+      });
+    },
 
     unban: (userId, groupId, targetId) =>
       changeRoster(groupId, userId, async ({ tx, before }) => {

@@ -100,6 +100,20 @@ describe("members and roles", () => {
     );
   });
 
+  it("bans someone who has left already", async () => {
+    const [ada, ben, cy] = await server.people("Ada", "Ben", "Cy");
+    const group = await ada.makeGroup([ben, cy], { visibility: "public" });
+    const path = `/groups/${group.id}`;
+    const ban = async (actor, { id }) =>
+      (await actor.attempt("PUT", `${path}/bans/${id}`)).status;
+    await cy.call("DELETE", `${path}/members/${cy.id}`);
+    assert.deepEqual([await ban(ben, cy), await ban(ada, group)], [403, 404]);
+
+    await ban(ada, cy);
+    assert.equal((await cy.attempt("POST", `${path}/join`)).status, 403);
+    assert.equal((await cardOf(ada, group)).memberCount, 2);
+  });
+
   it("hands over, with the old owner staying as an admin or leaving", async () => {
     const [ada, ben, cy] = await server.people("Ada", "Ben", "Cy");
     const group = await ada.makeGroup([ben, cy]);

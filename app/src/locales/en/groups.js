@@ -113,7 +113,8 @@ export default {
     title: "Banned people",
     search: "Search banned people",
     none: "Nobody here",
-    noneHelp: "To ban someone, choose them in the list of members.",
+    noneHelp:
+      "To ban someone, choose them in the list of members, or open the menu of their message.",
     lift: "Lift ban",
     liftFor: (name) => `Lift the ban on ${name}`,
   },

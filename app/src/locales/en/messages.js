@@ -81,6 +81,7 @@ export default {
     edit: "Edit",
     reactors: "Who reacted",
     report: "Report",
+    ban: (name) => `Ban ${name}`,
     remove: "Delete",
     removeTitle: "Delete this message?",
     removeHelp: "It goes for everyone, with its files.",

@@ -70,6 +70,22 @@ it("replies by a swipe, and by the menu that a hold opens", async () => {
   await waitFor(() => expect(world.messages[1]?.parentId).toBe(original.id));
 });
 
+it("lets an admin ban an author from their message", async () => {
+  const world = createWorld();
+  const ban = jest.fn(() => "");
+  world.routes[`PUT /groups/${world.card.id}/bans/${world.friend.id}`] = ban;
+  world.store(world.friend, { text: "buy now" });
+  await renderChat(world);
+
+  fireEvent(await screen.findByText("buy now"), "longPress");
+  await press("Ban Ben");
+  await screen.findByText("Ban Ben?");
+  expect(ban).not.toHaveBeenCalled();
+  await press("Ban");
+  await waitFor(() => expect(screen.queryByText("Ban Ben?")).toBeNull());
+  expect(ban).toHaveBeenCalledTimes(1);
+});
+
 it("starts a chat again when the server has gone back in time", async () => {
   const world = createWorld();
   for (const text of ["kept", "lost", "lost too"])

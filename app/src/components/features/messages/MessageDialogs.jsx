@@ -1,3 +1,4 @@
+import MemberStep from "@/components/features/groups/MemberStep";
 import ConfirmDialog from "@/components/layout/ConfirmDialog";
 import { onDemand } from "@/components/ui/onDemand";
 import { useDeleteMessage } from "@/hooks/messages/useMessageChanges";
@@ -33,12 +34,17 @@ const Deletion = ({ message, onClose }) => {
   );
 };
 
+const Ban = ({ message: { groupId, author }, onClose }) => (
+  <MemberStep step="ban" groupId={groupId} member={author} onClose={onClose} />
+);
+
 const DIALOGS = {
   menu: MessageMenu,
   emoji: EmojiPicker,
   reactors: ReactorsDialog,
   report: Report,
   deletion: Deletion,
+  ban: Ban,
 };
 
 /** Whichever dialog is open for a message. They live outside the list, whose rows are reused. */

@@ -24,6 +24,8 @@ const MessageMenu = ({ message, card, channel, onClose }) => {
   const isStored = Boolean(message.id);
   const may = (action) => isStored && can(action, { ...card, channel });
   const mayWrite = may("message.send");
+  const mayBan =
+    !isMine && message.authorId !== card.ownerId && may("ban.manage");
 
   const now = (action) => () => {
     onClose();
@@ -85,6 +87,14 @@ const MessageMenu = ({ message, card, channel, onClose }) => {
           title={words.remove}
           isDanger
           onPress={next("deletion")}
+        />
+      )}
+      {mayBan && (
+        <Row
+          icon="ban-outline"
+          title={words.ban(message.author.displayName)}
+          isDanger
+          onPress={next("ban")}
         />
       )}
       {!isStored && (
