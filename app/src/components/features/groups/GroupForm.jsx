@@ -30,8 +30,9 @@ const GroupForm = ({ title, action, initial, save }) => {
         ([name, value]) => value !== formState.defaultValues[name],
       ),
     );
-  const submit = handleSubmit((values) =>
-    save.mutate(initial.id ? changesIn(values) : values),
+  const submit = handleSubmit(
+    (values) =>
+      save.isPending || save.mutate(initial.id ? changesIn(values) : values),
   );
 
   return (

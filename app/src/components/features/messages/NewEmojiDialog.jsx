@@ -18,8 +18,9 @@ const NewEmojiDialog = ({ groupId, picture, onClose }) => {
     resolver: zodResolver(newEmoji),
     defaultValues: { shortcode: "", mediaId: picture.id },
   });
-  const submit = handleSubmit((emoji) =>
-    addition.mutate(emoji, { onSuccess: onClose }),
+  const submit = handleSubmit(
+    (emoji) =>
+      addition.isPending || addition.mutate(emoji, { onSuccess: onClose }),
   );
 
   return (
