@@ -12,6 +12,7 @@ import { openSocket } from "./openSocket";
 
 const FIRST_RETRY = 300;
 const SLOWEST_RETRY = 10 * SECOND;
+const QUIET_WAIT = 4 * SECOND;
 const SILENCE_LIMIT = 2.5 * PING_INTERVAL;
 
 const events = mitt();
@@ -25,6 +26,8 @@ let catchUpTimer = null;
 
 /** Waits vary at random, so that a restarted server is not met by everyone at once. */
 const spread = (ms) => ms * (0.5 + Math.random() / 2);
+
+const downStatus = () => (hasNetwork ? "unreachable" : "offline");
 
 function wait(ms, action) {
   clearTimeout(timer);
@@ -85,11 +88,17 @@ function connect() {
     onmessage: receive,
     onclose: handleClose,
   });
-  wait(REQUEST_TIMEOUT, reconnectLater);
+  wait(QUIET_WAIT, admitDelay);
+}
+
+/** Until now, what is on screen has passed for current. */
+function admitDelay() {
+  connectionStore.setState({ status: downStatus() });
+  wait(REQUEST_TIMEOUT - QUIET_WAIT, reconnectLater);
 }
 
 function reconnectLater() {
-  hangUp(hasNetwork ? "unreachable" : "offline");
+  hangUp(downStatus());
   wait(spread(Math.min(SLOWEST_RETRY, FIRST_RETRY * 2 ** failures++)), connect);
 }
 

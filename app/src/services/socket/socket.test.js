@@ -1,9 +1,9 @@
 import NetInfo from "@react-native-community/netinfo";
 import { act, waitFor } from "@testing-library/react-native";
-import { MINUTE } from "#protocol/limits";
+import { MINUTE, SECOND } from "#protocol/limits";
 import { renderHome } from "#app-testing/renderApp";
 import { StandInSocket } from "#app-testing/StandInSocket";
-import { isOnline } from "@/store/connection";
+import { connectionStore, isOnline } from "@/store/connection";
 import { socket } from "./socket";
 
 beforeEach(async () => {
@@ -28,6 +28,23 @@ it("keeps a live link on waking, and drops one that was silent through a sleep",
   act(socket.wake);
   clock.mockRestore();
   expect(isOnline()).toBe(false);
+});
+
+it("says so when a link is slow to open, and still takes it", () => {
+  jest.useFakeTimers();
+  const silence = jest
+    .spyOn(StandInSocket.prototype, "deliver")
+    .mockReturnValue();
+  act(socket.reconnect);
+  const [ready] = silence.mock.lastCall;
+  silence.mockRestore();
+  const slow = StandInSocket.current;
+
+  act(() => jest.advanceTimersByTime(10 * SECOND));
+  expect(connectionStore.getState().status).toBe("unreachable");
+  act(() => slow.onmessage({ data: JSON.stringify(ready) }));
+  expect(isOnline()).toBe(true);
+  jest.useRealTimers();
 });
 
 it("replaces the link when the phone walks out of Wi-Fi", () => {
