@@ -68,7 +68,7 @@ export class StandInSocket {
     switch (type) {
       case "message.send": {
         const message = world.store(world.me, fields);
-        const { id: messageId, clientId, channelId } = message;
+        const { id: messageId, clientId, channelId, revision } = message;
         return [
           { type: "message.new", message },
           {
@@ -77,6 +77,7 @@ export class StandInSocket {
             messageId,
             clientId,
             channelId,
+            revision,
           },
         ];
       }

@@ -9,3 +9,4 @@ import "./voice/sync";
 import "./voiceNotes/sync";
 import "./phone/sync";
 import "./notifications/sync";
+import "./socket/recovery";

@@ -10,6 +10,7 @@ export function addEvents({ sockets, sending, history, marks, typing }) {
         id: messageId,
         channelId,
         clientId,
+        revision,
       } = await sending.send(connection.userId, fields);
       connection.send({
         type: "message.status",
@@ -17,6 +18,7 @@ export function addEvents({ sockets, sending, history, marks, typing }) {
         messageId,
         channelId,
         clientId,
+        revision,
       });
     },
     refuse(connection, { clientId }, error) {

@@ -1,9 +1,10 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { quoteOf } from "#protocol/messages";
+import { quoteOf, withReaction } from "#protocol/messages";
 import { useSession } from "@/hooks/accounts/useSession";
 import { outboxStore } from "@/store/outbox";
+import { usePendingReactions } from "./useMessageChanges";
 
 export const rowKeyOf = ({ authorId, clientId }) => authorId + clientId;
 
@@ -24,7 +25,22 @@ function asMessage({ fields, ...entry }, author, stored) {
   };
 }
 
-/** A run's messages, followed by my queued ones when it reaches the present. They keep their key once stored. */
+const withMyReaction =
+  (userId) =>
+  (messages, { id, ...change }) =>
+    messages.map((message) =>
+      message.id === id
+        ? {
+            ...message,
+            reactions: withReaction(message.reactions, { ...change, userId }),
+          }
+        : message,
+    );
+
+/**
+ * A run's messages with what the server has yet to confirm: my reactions and, when the run reaches the
+ * present, my queued messages. Those keep their key once stored.
+ */
 export function useChatRows(channelId, run) {
   const me = useSession(({ profile }) => profile);
   const queued = useStore(
@@ -33,10 +49,11 @@ export function useChatRows(channelId, run) {
       entries.filter((entry) => entry.channelId === channelId),
     ),
   );
+  const reactions = usePendingReactions();
   const { items, hasNewer } = run ?? {};
 
   return useMemo(() => {
-    const stored = items ?? [];
+    const stored = reactions.reduce(withMyReaction(me?.id), items ?? []);
     if (hasNewer || queued.length === 0 || !me) return stored;
     const storedKeys = new Set(stored.map(rowKeyOf));
     const waiting = queued.map((entry) => asMessage(entry, me, stored));
@@ -44,5 +61,5 @@ export function useChatRows(channelId, run) {
       ...stored,
       ...waiting.filter((row) => !storedKeys.has(rowKeyOf(row))),
     ];
-  }, [items, hasNewer, queued, me]);
+  }, [items, hasNewer, queued, reactions, me]);
 }

@@ -1,9 +1,5 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { can } from "#protocol/permissions";
 import { foldForSearch } from "#protocol/text";
-import { useMyId } from "@/hooks/accounts/useSession";
-import { api } from "@/services/api";
 import { changeDraft, draftOf } from "@/services/messages/drafts";
 import {
   channelPick,
@@ -12,6 +8,7 @@ import {
   wordAt,
 } from "@/services/messages/picks";
 import { useCustomEmoji } from "./useCustomEmoji";
+import { useMentionable } from "./useMentionable";
 
 const MAX_OPTIONS = 5;
 
@@ -19,26 +16,20 @@ const MAX_OPTIONS = 5;
 const LETTERS_TO_PRESELECT = { "@": 0, "#": 1, ":": 2 };
 
 function useOptions(card, channel, word) {
-  const myId = useMyId();
-  const q = word?.sign === "@" ? word.query : null;
-  const members = useQuery({
-    queryKey: ["place", card.id, "members", { q }],
-    queryFn: ({ signal }) =>
-      api.get(`/groups/${card.id}/members`, { params: { q }, signal }),
-    enabled: q !== null,
-    placeholderData: keepPreviousData,
-  });
+  const people = useMentionable(
+    channel,
+    word?.sign === "@" ? word.query : null,
+  );
   const customEmoji = useCustomEmoji(card.id);
   if (!word) return [];
 
   const candidates = {
     "@": () =>
-      members.data?.items
-        .filter(
-          ({ id, role }) =>
-            id !== myId && can("channel.view", { role, channel }),
-        )
-        .map((person) => ({ id: person.id, person, ...personPick(person) })),
+      people.map((person) => ({
+        id: person.id,
+        person,
+        ...personPick(person),
+      })),
     "#": () =>
       card.channels.map((one) => ({ id: one.id, ...channelPick(one) })),
     ":": () =>

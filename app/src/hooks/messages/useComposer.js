@@ -56,14 +56,17 @@ export function useComposer(card, channel) {
     draft,
     hasContent,
     canSubmit,
+    isSaving: edit.isPending,
     excess: isTooLong
       ? Math.max(1, countCharacters(text) - MAX_LENGTH.message)
       : 0,
     submit: () => canSubmit && (editing ? save() : send()),
-    cancel: () =>
-      editing
-        ? endEdit(channel.id)
-        : changeDraft(channel.id, { replyTo: null }),
+
+    cancel() {
+      edit.reset();
+      if (editing) endEdit(channel.id);
+      else changeDraft(channel.id, { replyTo: null });
+    },
 
     type(typed) {
       changeDraft(channel.id, {

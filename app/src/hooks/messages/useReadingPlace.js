@@ -1,9 +1,10 @@
-import { useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useCallback, useEffect, useState } from "react";
 import { useIsOnScreen } from "@/hooks/useIsOnScreen";
 import { strings } from "@/locales";
 import { getHistory, historyQuery } from "@/services/messages/history";
 import { isUnread } from "@/services/messages/unread";
+import { queryClient } from "@/services/queryClient";
 import { showToast } from "@/services/toast";
 
 function placeOfUnread({ readPosition, unreadCount }, { items }) {
@@ -75,13 +76,33 @@ export function useReadingPlace(channel, messageId, isAtEnd) {
     if (failure) setPlace(movedTo({ opensAtUnread: place.opensAtUnread }));
   }, [failure, isGone, place]);
 
+  // The reader stays where they are until there is something to show, so a failure loses nothing.
+  const {
+    mutate: seek,
+    reset: stopSeeking,
+    isPending: isSeeking,
+  } = useMutation({
+    mutationFn: (anchor) =>
+      queryClient.fetchQuery(historyQuery(channel.id, anchor)),
+  });
+  const goTo = useCallback(
+    (next) => {
+      const move = () => setPlace(movedTo(next));
+      if (next.anchor) return seek(next.anchor, { onSuccess: move });
+      stopSeeking();
+      move();
+    },
+    [seek, stopSeeking],
+  );
+
   return {
     place,
     query,
+    isSeeking,
     goToMessage: useCallback(
-      (id) => setPlace(movedTo(placeOfMessage(channel.id, id))),
-      [channel.id],
+      (id) => goTo(placeOfMessage(channel.id, id)),
+      [channel.id, goTo],
     ),
-    goToEnd: useCallback(() => setPlace(movedTo({})), []),
+    goToEnd: () => goTo({}),
   };
 }

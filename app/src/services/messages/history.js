@@ -2,7 +2,7 @@
  * The runs in the query cache, kept up to date. A channel has its latest run, which is also kept on the
  * device, and an excerpt for as long as someone reads further back than that reaches.
  */
-import { MAX_PAGE_SIZE } from "#protocol/limits";
+import { MAX_PAGE_SIZE, SECOND } from "#protocol/limits";
 import { api } from "../api";
 import { whileSignedIn } from "../lifecycle";
 import { keepOffline } from "../offlineCache";
@@ -81,7 +81,8 @@ const fetchRun = async (channelId, anchor) => ({
 /** The latest run, or with an `anchor`, the excerpt `{ around: messageId }` or `{ at: position }`. */
 export const historyQuery = (channelId, anchor) => ({
   queryKey: keyOf(channelId, anchor),
-  ...(anchor && { gcTime: 0 }),
+  // Just long enough for a chat to take up an excerpt that it has fetched.
+  ...(anchor && { gcTime: SECOND }),
   async queryFn() {
     const run = await fetchRun(channelId, anchor);
     // What changed while the page was on its way is fetched once it is in the cache.
@@ -133,12 +134,15 @@ async function fetchUntilCurrent(channelId) {
     await bringForward(behind[0], behind[1].revision);
 }
 
-/** Fetches whatever the cache lacks up to `revision`. After a failure, the next event or resume tries again. */
+/** Fetches whatever the cache lacks up to `revision`, and says whether it could. If not, the next event or resume tries again. */
 export function catchUp(channelId, revision = 0) {
   heads.set(channelId, Math.max(revision, heads.get(channelId) ?? 0));
   const turn = Promise.resolve(catchingUp.get(channelId))
     .then(() => fetchUntilCurrent(channelId))
-    .catch(() => {});
+    .then(
+      () => true,
+      () => false,
+    );
   catchingUp.set(channelId, turn);
   return turn;
 }

@@ -20,7 +20,8 @@ import {
   applyReadMark,
   countDeletion,
   countMessage,
-  sendReadMarks,
+  forgetReadMark,
+  resendReadMarks,
 } from "./unread";
 
 function resume() {
@@ -38,7 +39,7 @@ function resume() {
 socket.on("ready", () => {
   resume();
   resendOutbox();
-  sendReadMarks();
+  resendReadMarks();
   refreshCustomEmoji();
   refreshCards().then(fetchUnread);
 });
@@ -51,6 +52,7 @@ socket.on("channel.heads", ({ heads, goneIds, resetIds }) => {
   goneIds.forEach(forgetHistory);
   resetIds.forEach(resetHistory);
   resetIds.forEach(resetTicks);
+  [...goneIds, ...resetIds].forEach(forgetReadMark);
   for (const { channelId, revision } of heads)
     catchUp(channelId, revision).then(() => confirmDelivery(channelId));
 });
@@ -69,17 +71,14 @@ socket.on("message.updated", async ({ message }) => {
 });
 
 socket.on("message.status", async (event) => {
-  const { status, clientId, channelId, position, error } = event;
+  const { status, clientId, channelId, position, revision, error } = event;
   if (status === "delivered")
     advanceTicks(channelId, { deliveredPosition: position });
   else if (status === "read")
     advanceTicks(channelId, { readPosition: position });
   else if (status === "failed") markFailed(clientId, error);
-  else {
-    // The queued copy stays on screen until the stored one can take its place.
-    await catchUp(channelId);
-    removeFromOutbox(clientId);
-  }
+  // The queued copy stays on screen until the stored one can take its place, if need be after a resend.
+  else if (await catchUp(channelId, revision)) removeFromOutbox(clientId);
 });
 
 socket.on("message.readers", ({ channelId, readCounts }) =>

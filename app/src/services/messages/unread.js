@@ -2,7 +2,8 @@
 import { UNREAD_CAP } from "#protocol/limits";
 import { myId } from "@/store/session";
 import { getCards, refreshCards, updateChannel } from "../groups/cards";
-import { whileSignedIn } from "../lifecycle";
+import { keepOffline } from "../offlineCache";
+import { queryClient } from "../queryClient";
 import { socket } from "../socket/socket";
 import { getHistory } from "./history";
 
@@ -64,33 +65,47 @@ export function countDeletion(message) {
     refreshCards();
 }
 
-export function applyReadMark(mark) {
-  const channel = findChannel(mark);
-  if (mark.position > channel?.readPosition && !recount(channel, mark.position))
-    refreshCards();
+/** By channel id: the furthest message that is read. A link can die unnoticed, so it stays until confirmed. */
+const MARKS_KEY = ["readMarks"];
+
+keepOffline(MARKS_KEY[0], { isEssential: true });
+
+const unconfirmedMarks = () => queryClient.getQueryData(MARKS_KEY) ?? {};
+
+export function forgetReadMark(channelId) {
+  const { [channelId]: mark, ...others } = unconfirmedMarks();
+  if (mark) queryClient.setQueryData(MARKS_KEY, others);
 }
 
-/** By channel id: the furthest message that is read, until there is a link to say so on. */
-const unsent = new Map();
+export function resendReadMarks() {
+  for (const [channelId, { messageId }] of Object.entries(unconfirmedMarks()))
+    socket.send("read", { channelId, messageId });
+}
 
-whileSignedIn({ stop: () => unsent.clear() });
-
-export function sendReadMarks() {
-  for (const [channelId, { id: messageId }] of unsent)
-    if (socket.send("read", { channelId, messageId })) unsent.delete(channelId);
+export function applyReadMark(mark) {
+  const { channelId, position } = mark;
+  const channel = findChannel(mark);
+  if (position >= unconfirmedMarks()[channelId]?.position)
+    forgetReadMark(channelId);
+  // Also for a mark that is known here, since a fetch of the cards under way may predate it.
+  if (position >= channel?.readPosition && !recount(channel, position))
+    refreshCards();
 }
 
 /** A count that only the server can give follows with its `read.updated`. */
 export function markRead(message) {
-  const { channelId, position } = message;
+  const { id: messageId, channelId, position } = message;
   const channel = findChannel(message);
+  const marks = unconfirmedMarks();
   if (
     !channel ||
-    position <=
-      Math.max(channel.readPosition, unsent.get(channelId)?.position ?? 0)
+    position <= Math.max(channel.readPosition, marks[channelId]?.position ?? 0)
   )
     return;
-  unsent.set(channelId, message);
-  sendReadMarks();
+  queryClient.setQueryData(MARKS_KEY, {
+    ...marks,
+    [channelId]: { messageId, position },
+  });
+  socket.send("read", { channelId, messageId });
   recount(channel, position);
 }

@@ -10,7 +10,9 @@ const WithCard = ({ groupId, needs = "group.view", children }) => {
   const query = useCard(groupId);
   if (query.data)
     return can(needs, query.data) ? children(query.data) : <MissingPage />;
-  if (query.data === null && !query.isFetching) return <MissingPage />;
+  // Cards that could not be fetched may just lack a group that I have joined since.
+  if (query.data === null && !query.isFetching && !query.error)
+    return <MissingPage />;
 
   return (
     <Page title={strings.common.appName}>

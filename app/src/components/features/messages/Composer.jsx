@@ -6,6 +6,7 @@ import AttachmentTray from "@/components/features/media/AttachmentTray";
 import VoiceNoteRecorder from "@/components/features/voiceNotes/VoiceNoteRecorder";
 import Label from "@/components/ui/Label";
 import RoundButton from "@/components/ui/RoundButton";
+import Spinner from "@/components/ui/Spinner";
 import { useStyles } from "@/context/theme";
 import { useCaret } from "@/hooks/messages/useCaret";
 import { useCompletion } from "@/hooks/messages/useCompletion";
@@ -107,7 +108,7 @@ const Composer = ({ card, channel, onSend }) => {
             />
           ) : (
             <RoundButton
-              icon={editing ? "checkmark" : "arrow-up"}
+              icon={!composer.isSaving && (editing ? "checkmark" : "arrow-up")}
               label={
                 editing ? strings.messages.saveEdit : strings.messages.send
               }
@@ -115,7 +116,9 @@ const Composer = ({ card, channel, onSend }) => {
               tone="onAccent"
               disabled={!composer.canSubmit}
               onPress={submit}
-            />
+            >
+              {composer.isSaving && <Spinner tone="onAccent" />}
+            </RoundButton>
           ))}
       </View>
     </View>

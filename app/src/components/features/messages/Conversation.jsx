@@ -12,7 +12,7 @@ import Timeline from "./Timeline";
 const SCREENFUL = 30;
 
 const Conversation = ({ channel, reading, isAtEnd, onAtEndChange }) => {
-  const { place, query, goToEnd } = reading;
+  const { place, query, isSeeking, goToEnd } = reading;
   const run = query.data;
   const rows = useChatRows(channel.id, run);
   useChatUpkeep(channel.id, useChat().countsReaders && run?.items[0]?.position);
@@ -41,8 +41,12 @@ const Conversation = ({ channel, reading, isAtEnd, onAtEndChange }) => {
         isSparse={isSparse}
         onAtEndChange={onAtEndChange}
       />
-      {!isAtEnd && (
-        <JumpButton unreadCount={channel.unreadCount} onPress={goToEnd} />
+      {(!isAtEnd || isSeeking) && (
+        <JumpButton
+          unreadCount={channel.unreadCount}
+          isBusy={isSeeking}
+          onPress={goToEnd}
+        />
       )}
     </View>
   );

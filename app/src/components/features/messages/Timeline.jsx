@@ -93,6 +93,7 @@ const Timeline = ({ channel, place, run, rows, isSparse, onAtEndChange }) => {
         animateAutoScrollToBottom: false,
       }}
       {...scrolling}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingTop: headerInset }}
       ListHeaderComponent={
