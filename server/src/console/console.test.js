@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import { CLOSE_SIGNED_OUT } from "#protocol/links";
 import { signUp, until, useServer } from "#testing";
+import { download } from "../../testing/media.js";
 import {
   cardOf,
   itemsOf,
@@ -12,8 +13,18 @@ import {
   visitConsole,
 } from "../../testing/places.js";
 import { runCommand } from "../../testing/process.js";
+import { uploadAs } from "../../testing/roleScene.js";
 
 const MARKUP = '"><script>alert(1)</script>';
+
+/** Closes the first open report that shows `words`. */
+async function closeReport(moderator, words, outcome) {
+  const { html } = await moderator.visit("/reports");
+  const [, path] = /action="\/console(\/reports\/[\w-]+)"/.exec(
+    html.slice(html.indexOf(words)),
+  );
+  await moderator.visit(path, { outcome });
+}
 
 describe("the moderator console", () => {
   const server = useServer();
@@ -197,17 +208,37 @@ describe("the moderator console", () => {
       text: "nice weather",
     });
 
-    const [, path] =
-      /buy my coins.*?action="\/console(\/reports\/[\w-]+)"/s.exec(
-        (await mo.visit("/reports")).html,
-      );
-    await mo.visit(path, { outcome: "erased" });
+    await closeReport(mo, "buy my coins", "erased");
     assert.equal((await ada.history(group.channelId))[0].text, "");
     assert.doesNotMatch((await mo.visit("/reports")).html, /buy my coins/);
     assert.match(
       (await mo.visit("/reports?status=handled")).html,
       /buy my coins/,
     );
+  });
+
+  it("shows a reported picture until one verdict closes every report of it", async () => {
+    const mo = await makeModerator(server);
+    const [ada, ben, cy, sam] = await server.people("Ada", "Ben", "Cy", "Sam");
+    const { channelId } = await ada.makeGroup([ben, cy]);
+    const { id: targetId, attachments } = await ben.post(channelId, "", {
+      attachments: [await uploadAs(ben)],
+    });
+    const [{ url }] = attachments;
+    const statusFor = async (person) =>
+      (await download(server, person, url)).status;
+    assert.equal(await statusFor(mo), 404);
+
+    for (const person of [ada, cy])
+      await person.call("POST", "/reports", {
+        kind: "message",
+        targetId,
+        reason: "spam",
+      });
+    assert.deepEqual([await statusFor(mo), await statusFor(sam)], [200, 404]);
+
+    await closeReport(mo, url, "dismissed");
+    assert.equal(await statusFor(mo), 404);
   });
 
   it("suspends an account at once, and restores it", async () => {

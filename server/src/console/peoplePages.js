@@ -36,10 +36,13 @@ export function addPeoplePages({ site, accounts, moderation }) {
     url: "/people/:userId/suspension",
     summary: "Suspend an account, which signs it out everywhere, or restore it",
     params: z.object({ userId: id }),
-    body: z.object({ isSuspended: z.stringbool() }),
+    body: z.object({
+      isSuspended: z.stringbool(),
+      isFromReports: z.stringbool().optional(),
+    }),
     async act({ params: { userId }, body }) {
       await accounts.standing.setSuspended(userId, body.isSuspended);
-      return `/people?q=${userId}`;
+      return body.isFromReports ? "/reports" : `/people?q=${userId}`;
     },
   });
 }

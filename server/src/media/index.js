@@ -29,6 +29,7 @@ export async function setUp(lowerParts) {
   return {
     events,
     ...createAttachments(parts),
+    acceptEvidence: library.acceptEvidence,
     adoptAsEmoji: icons.adoptAsEmoji,
     remove: removal.remove,
     removeOf: removal.removeOf,

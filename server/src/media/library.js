@@ -9,10 +9,14 @@ const RECENT_GIFS = 30;
 const GIFS_LOOKED_AT = 200;
 
 export function createLibrary({ db, files, access, accounts }) {
+  let isEvidence = () => false;
+
   const shownTo = {
     upload: (userId, { ownerId }) => userId === ownerId,
-    attachment: async (userId, { channelId }) =>
-      channelId && (await access.ofChannel(channelId)).shows(userId, channelId),
+    attachment: async (userId, { channelId, messageId }) =>
+      channelId &&
+      ((await access.ofChannel(channelId)).shows(userId, channelId) ||
+        isEvidence(userId, messageId)),
     emoji: async (userId, { groupId }) =>
       groupId && (await access.ofGroup(groupId)).shows(userId),
     // A face also shows beside old messages and in the moderator's reports, where no group is shared.
@@ -28,6 +32,8 @@ export function createLibrary({ db, files, access, accounts }) {
 
   return {
     findVisible,
+    /** `check(userId, messageId)` opens a message's files to someone outside its channel. */
+    acceptEvidence: (check) => (isEvidence = check),
     describe: async (userId, mediaId) =>
       toRecord(await findVisible(userId, mediaId)),
 

@@ -6,7 +6,7 @@ import { addRoutes } from "./routes.js";
 import { createVerification } from "./verification.js";
 
 export function setUp(parts) {
-  const { db, log, groups } = parts;
+  const { db, log, groups, media } = parts;
   const reports = createReports(parts);
   const verification = createVerification(parts);
   const paged =
@@ -19,6 +19,7 @@ export function setUp(parts) {
       .reviewRename(rename)
       .catch((error) => log.error({ err: error }, "could not queue a review")),
   );
+  media.acceptEvidence(reports.isEvidence);
 
   addRoutes({ ...parts, reports, verification });
   return {

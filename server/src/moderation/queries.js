@@ -64,11 +64,19 @@ export const listReports = (db, status, limit) =>
     .limit(limit)
     .execute();
 
-export const setReportStatus = (db, reportId, status) =>
+export const findOpenReport = (db, targetId) =>
+  db
+    .selectFrom("reports")
+    .select("id")
+    .where((eb) => eb.and({ status: "open", targetId }))
+    .limit(1)
+    .executeTakeFirst();
+
+export const closeReports = (db, alike, status) =>
   db
     .updateTable("reports")
     .set({ status })
-    .where("id", "=", reportId)
+    .where((eb) => eb.and({ status: "open", ...alike }))
     .execute();
 
 export const deleteReportsAbout = (db, accusedId, kind) =>

@@ -9,6 +9,7 @@ export function createReports({
   access,
   accounts,
   groups,
+  media,
   messages,
 }) {
   /** By kind: what the reporter could see of the target. It is kept, so that an edit hides nothing. */
@@ -57,18 +58,37 @@ export function createReports({
       });
     },
 
-    queue: ({ status, offset }) =>
-      pageAcross([(limit) => queries.listReports(db, status, limit)], offset),
+    /** An open report comes with the `attachments` that its message still has. */
+    async queue({ status, offset }) {
+      const page = await pageAcross(
+        [(limit) => queries.listReports(db, status, limit)],
+        offset,
+      );
+      if (status !== "open" || page.items.length === 0) return page;
+      const albums = await media.attachmentsOf(
+        page.items.map(({ targetId }) => targetId),
+      );
+      const items = page.items.map((report) => ({
+        ...report,
+        attachments: albums.get(report.targetId),
+      }));
+      return { ...page, items };
+    },
+
+    isEvidence: async (userId, messageId) =>
+      (await accounts.profiles.find(userId)).isModerator &&
+      Boolean(await queries.findOpenReport(db, messageId)),
 
     /** `outcome` is "dismissed", "handled", or "erased" to also delete a reported message. */
     async close(reportId, outcome) {
       const report = await queries.findReport(db, reportId);
       if (!report) throw notFound();
-      if (outcome === "erased")
-        await messages.removeAsModerator(report.targetId);
-      await queries.setReportStatus(
+      const { id, kind, targetId, evidence } = report;
+      if (outcome === "erased") await messages.removeAsModerator(targetId);
+      // The same words need one verdict, whereas a person or a group is reported for many things.
+      await queries.closeReports(
         db,
-        reportId,
+        kind === "message" ? { targetId, evidence } : { id },
         outcome === "dismissed" ? outcome : "handled",
       );
     },
