@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from "#protocol/limits";
-import { makeModerator, promote } from "../server/testing/places.js";
+import { makeModerator, namesOf, promote } from "../server/testing/places.js";
 import { button, chatPath, field } from "./support/steps.js";
 import { DESKTOP, expect, test } from "./support/test.js";
 
@@ -140,6 +140,24 @@ test("a verification request goes through the console to the badge and the notif
     explorer.getByRole("heading", { name: "Vouches for" }),
   ).toBeVisible();
   await expect(button(explorer, "Open Juniors")).toBeVisible();
+});
+
+test("a place whose creation lost its answer is not made twice", async ({
+  server,
+  open,
+}) => {
+  const ada = await server.person("Ada");
+  const page = await open(ada, "/new");
+  await page.route("**/groups", async (route) => {
+    if (route.request().method() !== "POST") return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await field(page, "Name").fill("Trip");
+  await button(page, "Create").click();
+  await button(page, "Try again").click();
+  await expect(button(page, "Group info")).toBeVisible();
+  expect(await namesOf(ada, "/groups")).toEqual(["Trip"]);
 });
 
 test("an owner runs a place: channels, roles, bans, invites and leaving", async ({
