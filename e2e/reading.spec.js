@@ -145,7 +145,15 @@ test("messages reaching a hidden tab are delivered but unread, and deleting the 
   await setVisibility(reader, "visible");
   await expect(divider(reader)).toBeInViewport();
   await expect(messageOn(reader, "n1")).toBeInViewport();
-  await button(reader, /^Jump to the latest/).click();
+  // With only the edge of the last message in view, it is neither reached nor read.
+  const jump = button(reader, "Jump to the latest, 1 unread");
+  await expect(async () => {
+    await reader.getByTestId("messages").evaluate((list) => {
+      list.scrollTop = list.scrollHeight - list.clientHeight - 30;
+    });
+    await expect(jump).toBeVisible({ timeout: 2000 });
+  }).toPass({ timeout: 20_000 });
+  await jump.click();
   await expect(tickOn(sender, "n40", "Read")).toBeVisible();
 
   await button(reader, "Back").click();

@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from "react";
 import { useIsOnScreen } from "@/hooks/useIsOnScreen";
 import { useSighting } from "./useSighting";
 
-/** In heights of the list: how near the end still follows new messages, and how near an edge loads more. */
+/** In heights of the list: how near the end is reaching it, how near still follows new messages, and how near an edge loads more. */
+const ARRIVAL_ZONE = 0.03;
 const END_ZONE = 0.15;
 const PAGING_ZONE = 2;
 
@@ -39,10 +40,14 @@ export function useChatScrolling({
     return () => clearTimeout(timer);
   }, []);
 
+  // A chat that opens a little short of its end has messages out of view, so it is not there yet.
+  const isAtEnd = (distances) =>
+    distances?.below < (wasLeftAtEnd.current ? END_ZONE : ARRIVAL_ZONE);
+
   function checkEdges() {
     const distances = isSettled && distancesOf(listRef.current);
     if (!distances) return;
-    if (isOnScreen) onAtEndChange(follows && distances.below < END_ZONE);
+    if (isOnScreen) onAtEndChange(follows && isAtEnd(distances));
     if (distances.above < PAGING_ZONE && !older.isError) older.load();
     if (distances.below < PAGING_ZONE && !newer.isError) newer.load();
   }
@@ -52,7 +57,7 @@ export function useChatScrolling({
     onCommitLayoutEffect: checkEdges,
 
     onScroll() {
-      wasLeftAtEnd.current = distancesOf(listRef.current)?.below < END_ZONE;
+      wasLeftAtEnd.current = isAtEnd(distancesOf(listRef.current));
       glance();
       checkEdges();
     },

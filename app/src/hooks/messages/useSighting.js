@@ -6,6 +6,20 @@ import { markRead } from "@/services/messages/unread";
 /** The time between two looks at the list, and so the least between two receipts. */
 const GLANCE = 300;
 
+/** A row is seen once half of it shows, or this much of a tall one: a date, a name and a first line. */
+const LEGIBLE_HEIGHT = 100;
+
+function lastSeenIndex(list) {
+  const { endIndex } = list.computeVisibleIndices();
+  const row = list.getLayout(endIndex);
+  if (!row) return endIndex;
+  const foot = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+  const shown = foot - list.getFirstItemOffset() - row.y;
+  return shown < Math.min(row.height / 2, LEGIBLE_HEIGHT)
+    ? endIndex - 1
+    : endIndex;
+}
+
 /**
  * Marks the newest message in view as read, while someone can see it. It takes two looks to agree, since
  * a list overshoots while it measures its rows. Returns what to call whenever the list may have moved.
@@ -25,7 +39,7 @@ export function useSighting(listRef, rows) {
     look.current = () => {
       timer.current = null;
       if (!isOnScreen || !listRef.current) return;
-      const { endIndex } = listRef.current.computeVisibleIndices();
+      const endIndex = lastSeenIndex(listRef.current);
       const earlier = lastSeen.current;
       const newest = rows.findLast((row, index) => index <= endIndex && row.id);
       lastSeen.current = newest;
