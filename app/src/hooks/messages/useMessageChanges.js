@@ -39,5 +39,10 @@ export const usePendingReactions = () =>
 export const useReactors = ({ id, revision }) =>
   useQuery({
     queryKey: ["reactors", id, revision],
-    queryFn: async () => (await api.get(`/messages/${id}/reactions`)).items,
+    async queryFn() {
+      const { items } = await api.get(`/messages/${id}/reactions`);
+      return items.flatMap(({ emoji, people }) =>
+        people.map((person) => ({ emoji, person })),
+      );
+    },
   });

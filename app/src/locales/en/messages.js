@@ -74,7 +74,6 @@ export default {
 
   menu: {
     open: (name) => `Actions for the message from ${name}`,
-    title: "Message",
     reply: "Reply",
     copy: "Copy text",
     copied: "Copied",
@@ -90,7 +89,6 @@ export default {
   reactions: {
     react: (emoji) => `React with ${emoji}`,
     pill: (emoji, count) => `${emoji}, ${counted(count, "reaction")}`,
-    count: (count) => counted(count, "person", "people"),
     more: "More emoji",
     title: "Pick a reaction",
     search: "Search emoji",

@@ -12,6 +12,7 @@ import { startEdit, startReply } from "@/services/messages/drafts";
 import { removeFromOutbox } from "@/services/messages/outbox";
 import { toEditable } from "@/services/messages/picks";
 import { showError, showToast } from "@/services/toast";
+import MessageExcerpt from "./MessageExcerpt";
 import QuickReactions from "./QuickReactions";
 
 const words = strings.messages.menu;
@@ -39,7 +40,8 @@ const MessageMenu = ({ message, card, channel, onClose }) => {
     );
 
   return (
-    <Dialog title={words.title} isFlush onClose={onClose}>
+    <Dialog title={message.author.displayName} isFlush onClose={onClose}>
+      <MessageExcerpt message={message} />
       {mayWrite && (
         <QuickReactions
           message={message}
