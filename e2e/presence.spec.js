@@ -100,9 +100,10 @@ test("inside a place, faces show who is where, and refill after a restart with n
 }) => {
   const [ada, ben, cleo] = await server.people("Ada", "Ben", "Cleo");
   const trip = await ada.makeGroup([ben, cleo]);
-  const page = await open(ada, `/g/${trip.id}`, DESKTOP);
-  await open(ben, chatPath(trip));
+  const page = await open(ada, "/", DESKTOP);
   await enter(cleo, trip);
+  await open(ben, chatPath(trip));
+  await button(page, "Walk into Trip: Cleo and Ben are here").click();
 
   await expect(button(page, /^Trip/)).toHaveAccessibleName("Trip, 2 here");
   await expect(

@@ -6,6 +6,8 @@ const DAY_AND_TIME = new Intl.DateTimeFormat(undefined, {
   minute: "2-digit",
 });
 
-export const formatDate = (time) => DAY_ONLY.format(new Date(time));
+/** Kept on one line. */
+export const formatDate = (time) =>
+  DAY_ONLY.format(new Date(time)).replace(/ /g, "\u00a0");
 
 export const formatDateTime = (time) => DAY_AND_TIME.format(new Date(time));

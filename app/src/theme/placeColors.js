@@ -7,6 +7,7 @@ extend([a11y]);
 const MIN_CONTRAST = 4.6;
 /** More than text needs, so that a wash stays behind the cards and bubbles that lie on it. */
 const WASH_CONTRAST = 7;
+const SHADE_CONTRAST = 13;
 const PASTEL_WHITE = 0.45;
 const WHITE = "#ffffff";
 const NIGHT = "#06141f";
@@ -58,13 +59,21 @@ function paled(gradient, ink, least = 0) {
   return gradient.map((color) => blend(color, WHITE, opacity));
 }
 
+/** The darker of a gradient's colours, deepened: a shadow in the place's own light. */
+const shadeOf = ([a, b]) =>
+  deepened(
+    colord(a).luminance() < colord(b).luminance() ? a : b,
+    WHITE,
+    SHADE_CONTRAST,
+  );
+
 function derive(gradient, { name, colors }) {
   const ink =
     veilOpacity(gradient, WHITE, NIGHT) === 0 &&
     veilOpacity(gradient, NIGHT, WHITE) > 0.35
       ? NIGHT
       : WHITE;
-  const veil = ink === WHITE ? NIGHT : WHITE;
+  const veil = ink === WHITE ? shadeOf(gradient) : WHITE;
   const underWords =
     ink === WHITE
       ? gradient.map((color) => blend(color, WHITE, HALO_OPACITY))

@@ -2,6 +2,8 @@
 
 const GAP = 10;
 const NARROWEST_CARD = 165;
+/** From this text size, half of a phone's width holds only a few letters of a name. */
+const LARGE_TEXT = 1.4;
 /** A card's height is its emoji's share, and its words' share at the person's text size. */
 const PICTURE_HEIGHT = 70;
 const WORDS_HEIGHT = 120;
@@ -9,9 +11,13 @@ const WORDS_HEIGHT = 120;
 const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 export function gridOf(width, fontScale) {
-  const columns = Math.max(2, Math.floor(width / NARROWEST_CARD));
+  const textScale = Math.max(1, fontScale);
+  const columns = Math.max(
+    textScale < LARGE_TEXT ? 2 : 1,
+    Math.floor(width / (NARROWEST_CARD * textScale)),
+  );
   const cardWidth = (width + GAP) / columns - GAP;
-  const cardHeight = PICTURE_HEIGHT + WORDS_HEIGHT * Math.max(1, fontScale);
+  const cardHeight = PICTURE_HEIGHT + WORDS_HEIGHT * textScale;
   const [across, down] = [cardWidth + GAP, cardHeight + GAP];
 
   return {

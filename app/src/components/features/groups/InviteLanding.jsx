@@ -21,6 +21,7 @@ const InviteLanding = ({ code }) => {
   const join = useJoinByInvite(code);
   const openPlace = useOpenPlace();
   const { group, joinedGroupId } = preview.data ?? {};
+  const goHome = () => navigation.popTo("Home");
 
   useEffect(() => {
     if (joinedGroupId && !preview.isFetching) openPlace(joinedGroupId);
@@ -33,14 +34,21 @@ const InviteLanding = ({ code }) => {
         title={strings.groups.inviteExpired}
         help={strings.groups.inviteExpiredHelp}
       >
-        <ActionButton
-          title={strings.common.goHome}
-          onPress={() => navigation.popTo("Home")}
-        />
+        <ActionButton title={strings.common.goHome} onPress={goHome} />
       </Notice>
     );
   }
-  if (!group) return <Pending query={preview} />;
+
+  const wayHome = isSignedIn && (
+    <ActionButton kind="quiet" title={strings.common.goHome} onPress={goHome} />
+  );
+  if (!group)
+    return (
+      <>
+        <Pending query={preview} />
+        {wayHome}
+      </>
+    );
 
   return (
     <>
@@ -67,13 +75,7 @@ const InviteLanding = ({ code }) => {
         <SignInButton title={strings.groups.signInToJoin} />
       )}
       <OpenInAppButton code={code} />
-      {isSignedIn && (
-        <ActionButton
-          kind="quiet"
-          title={strings.common.goHome}
-          onPress={() => navigation.popTo("Home")}
-        />
-      )}
+      {wayHome}
     </>
   );
 };

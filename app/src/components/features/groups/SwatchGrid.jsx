@@ -9,26 +9,27 @@ const SwatchGrid = ({ label, options }) => {
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map(({ content, isChosen, ...option }) => (
-        <View
-          key={option.label}
-          style={[styles.ring, isChosen && styles.chosen]}
-        >
-          <RoundButton
-            role="radio"
-            aria-checked={isChosen}
-            fill="surface"
-            {...option}
-          >
-            {content}
-          </RoundButton>
+        <View key={option.label} style={styles.cell}>
+          <View style={[styles.ring, isChosen && styles.chosen]}>
+            <RoundButton
+              role="radio"
+              aria-checked={isChosen}
+              fill="surface"
+              {...option}
+            >
+              {content}
+            </RoundButton>
+          </View>
         </View>
       ))}
     </View>
   );
 };
 
-const stylesFor = ({ colors, radius, space }) => ({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.tiny },
+const stylesFor = ({ colors, radius }) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  // Six fill a row on a phone, and twelve a full column.
+  cell: { alignItems: "center", width: "16.6%", maxWidth: 64 },
   ring: {
     padding: 2,
     borderWidth: 2,

@@ -22,7 +22,7 @@ const CardName = ({ group, size, lines, style }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.tiny },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });
 
 export default CardName;

@@ -13,12 +13,11 @@ const WideCard = ({ group, children }) => {
   return (
     <View style={styles.card}>
       <Gradient colors={gradient} />
-      <View style={styles.picture}>
+      <Emblem emoji={group.emoji} size={50} style={styles.picture}>
         <Gradient direction="across" colors={[withOpacity(veil, 0), veil]} />
-        <Emblem emoji={group.emoji} size={50} />
-      </View>
+      </Emblem>
       <View style={[styles.words, { backgroundColor: veil }]}>
-        <CardName group={group} size="title" />
+        <CardName group={group} size="title" lines={3} />
         {children}
       </View>
     </View>
@@ -32,7 +31,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderRadius: radius.card,
   },
-  picture: { width: 110, alignItems: "center", justifyContent: "center" },
+  picture: { width: 110 },
   words: {
     flex: 1,
     justifyContent: "center",
