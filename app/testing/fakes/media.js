@@ -124,19 +124,34 @@ jest.mock("expo-image-manipulator", () => {
 jest.mock("expo-video", () => {
   const { useState } = require("react");
   const { View } = require("react-native");
-  const createVideoPlayer = (source) => ({
-    source,
-    duration: 12,
-    currentTime: 0,
-    playing: false,
-    status: "readyToPlay",
-    play: jest.fn(),
-    pause: jest.fn(),
-    replaceAsync: async () => {},
-    generateThumbnailsAsync: async () => [{ width: 405, height: 720 }],
-    addListener: () => ({ remove() {} }),
-    release() {},
-  });
+
+  // As on both phones, a source is still loading when `replaceAsync` resolves.
+  function createVideoPlayer(source) {
+    const events = require("mitt")();
+    const player = {
+      source,
+      duration: 0,
+      currentTime: 0,
+      playing: false,
+      status: "readyToPlay",
+      play: jest.fn(),
+      pause: jest.fn(),
+      async replaceAsync() {
+        setTimeout(() => {
+          player.duration = 12;
+          events.emit("sourceLoad", { duration: player.duration });
+        });
+      },
+      generateThumbnailsAsync: async () =>
+        player.duration ? [{ width: 405, height: 720 }] : [],
+      addListener(name, listener) {
+        events.on(name, listener);
+        return { remove: () => events.off(name, listener) };
+      },
+      release() {},
+    };
+    return player;
+  }
 
   return {
     createVideoPlayer,

@@ -12,7 +12,7 @@ export async function peekAtFile(uri, length) {
   }
 }
 
-/** React Native streams a part of this shape from disk. Null if the file is gone. */
+/** React Native reads a part of this shape from disk, outside JavaScript. Null if the file is gone. */
 export const toFormPart = async ({ uri, mime }) =>
   new File(uri).exists ? { uri, type: mime, name: "upload" } : null;
 
