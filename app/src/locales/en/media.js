@@ -76,6 +76,7 @@ export default {
     couldNotFetch: "The file could not be fetched. Check your connection.",
     couldNotLoad: "This did not load. Check your connection.",
     play: "Play",
+    playVideo: "Play video",
     pause: "Pause",
     mute: "Mute",
     unmute: "Unmute",

@@ -16,6 +16,7 @@ import { mediaSource } from "@/services/media/source";
 import { duration, space } from "@/theme/tokens";
 import { BEHIND_PICTURE } from "../overPicture";
 import Slide from "./Slide";
+import VideoStatus from "./VideoStatus";
 import ViewerBars from "./ViewerBars";
 
 const KEY_ZOOM = 1.5;
@@ -52,7 +53,8 @@ const Stage = ({
   const strip = useSharedValue(page);
   const pull = useSharedValue(0);
   const isVideo = item.type === "video" && item.state === "ready";
-  const player = useVideoPlayer(isVideo ? mediaSource(item.url) : null);
+  const source = isVideo ? mediaSource(item.url) : null;
+  const player = useVideoPlayer(source);
 
   useEffect(() => {
     strip.set(withTiming(page, { duration: duration.quick }));
@@ -141,9 +143,14 @@ const Stage = ({
           </Animated.View>
         </View>
       </GestureDetector>
-      {hasBars && (
-        // As a style, "box-none" is lost on an animated view in a browser.
-        <Animated.View pointerEvents="box-none" style={[styles.bars, fading]}>
+      {/* As a style, "box-none" is lost on an animated view in a browser. */}
+      <Animated.View pointerEvents="box-none" style={[styles.bars, fading]}>
+        {isVideo && (
+          <View style={styles.middle}>
+            <VideoStatus key={item.id} player={player} source={source} />
+          </View>
+        )}
+        {hasBars && (
           <ViewerBars
             item={item}
             album={items.filter((other) => other.messageId === item.messageId)}
@@ -152,8 +159,8 @@ const Stage = ({
             onShowInChat={onShowInChat}
             onClose={onClose}
           />
-        </Animated.View>
-      )}
+        )}
+      </Animated.View>
     </View>
   );
 };
@@ -169,6 +176,12 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
+  },
+  middle: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "box-none",
   },
   bars: {
     ...StyleSheet.absoluteFill,

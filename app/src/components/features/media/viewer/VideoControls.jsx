@@ -1,35 +1,26 @@
 import { StyleSheet, View } from "react-native";
 import Label from "@/components/ui/Label";
 import RoundButton from "@/components/ui/RoundButton";
-import { useKeys } from "@/hooks/media/useDeskControls";
 import { usePlayback } from "@/hooks/media/usePlayback";
 import { strings } from "@/locales";
 import { formatLength } from "@/services/media/format";
+import { togglePlayback } from "@/services/media/togglePlayback";
 import { space } from "@/theme/tokens";
 import SeekBar from "./SeekBar";
 
 const { viewer } = strings.media;
 
-/** A video this near its end starts over when it is played. */
-const END_MARGIN = 150;
-
 const VideoControls = ({ player, durationMs }) => {
   const { positionMs, isPlaying, isMuted } = usePlayback(player);
 
   const seek = (ms) => void (player.currentTime = ms / 1000);
-  const toggle = () => {
-    if (player.playing) return player.pause();
-    if (player.currentTime * 1000 > durationMs - END_MARGIN) seek(0);
-    player.play();
-  };
-  useKeys({ " ": toggle });
 
   return (
     <View style={styles.controls}>
       <RoundButton
         icon={isPlaying ? "pause" : "play"}
         label={isPlaying ? viewer.pause : viewer.play}
-        onPress={toggle}
+        onPress={() => togglePlayback(player)}
       />
       <Label size="small" style={styles.time}>
         {formatLength(positionMs)}

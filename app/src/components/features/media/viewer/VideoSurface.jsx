@@ -1,17 +1,14 @@
-import { useEvent } from "expo";
 import { VideoView } from "expo-video";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
-import { strings } from "@/locales";
+import { useKeys } from "@/hooks/media/useDeskControls";
+import { togglePlayback } from "@/services/media/togglePlayback";
 import { pauseNote } from "@/services/voiceNotes/playback";
 import { voiceStore } from "@/store/voice";
-import SlideNote from "./SlideNote";
 
-/** A video that starts as it comes on show. Its controls are in the viewer's bars, clear of the gestures. */
+/** A video that starts as it comes on show. Its controls lie above the stage, clear of the gestures. */
 const VideoSurface = ({ player }) => {
-  const { status } = useEvent(player, "statusChange", {
-    status: player.status,
-  });
+  useKeys({ " ": () => togglePlayback(player) });
 
   useEffect(() => {
     // Taking the phone's sound for itself would cut off a voice room.
@@ -21,22 +18,16 @@ const VideoSurface = ({ player }) => {
   }, [player]);
 
   return (
-    <>
-      <VideoView
-        player={player}
-        playsInline
-        nativeControls={false}
-        contentFit="contain"
-        // Android's default surface follows neither a transform nor the poster beneath it.
-        surfaceType="textureView"
-        useExoShutter={false}
-        style={styles.video}
-      />
-      <SlideNote
-        isBusy={status === "loading"}
-        words={status === "error" && strings.media.viewer.couldNotLoad}
-      />
-    </>
+    <VideoView
+      player={player}
+      playsInline
+      nativeControls={false}
+      contentFit="contain"
+      // Android's default surface follows neither a transform nor the poster beneath it.
+      surfaceType="textureView"
+      useExoShutter={false}
+      style={styles.video}
+    />
   );
 };
 

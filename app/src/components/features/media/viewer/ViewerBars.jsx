@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { toPlainText } from "#protocol/markup";
 import Label from "@/components/ui/Label";
 import RoundButton from "@/components/ui/RoundButton";
 import { useStyles } from "@/context/theme";
@@ -14,6 +13,7 @@ import {
   shareAttachment,
 } from "@/services/media/exporting";
 import { OVER_PICTURE } from "../overPicture";
+import Caption from "./Caption";
 import ExportButton from "./ExportButton";
 import VideoControls from "./VideoControls";
 
@@ -38,7 +38,6 @@ const ViewerBars = ({
   const isWide = useIsWide();
   const [outcome, setOutcome] = useState({});
   const place = nth(item.type, album.indexOf(item), album.length);
-  const caption = item.message?.text && toPlainText(item.message, []);
   const onOutcome = (words) => setOutcome({ [item.id]: words });
   const turnByAction = ({ nativeEvent }) =>
     pages.onTurn(nativeEvent.actionName === "next" ? 1 : -1);
@@ -114,10 +113,13 @@ const ViewerBars = ({
             {outcome[item.id]}
           </Label>
         )}
-        {Boolean(caption) && (
-          <View style={[styles.pill, styles.words]}>
-            <Label numberOfLines={4}>{caption}</Label>
-          </View>
+        {Boolean(item.message?.text) && (
+          <Caption
+            key={item.messageId}
+            message={item.message}
+            style={styles.pill}
+            contentStyle={styles.words}
+          />
         )}
         {player && (
           <View style={[styles.pill, styles.row]}>
