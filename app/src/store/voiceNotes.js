@@ -22,6 +22,7 @@ export const noteDraftsStore = createStore(() => ({}));
 export const playbackStore = createStore(() => ({
   note: null,
   isPlaying: false,
+  isStalled: false,
   isRowShown: false,
   positionMs: 0,
   positions: {},

@@ -84,6 +84,7 @@ jest.mock("expo-audio", () => {
     AudioModule: { AudioRecorder },
     createAudioPlayer,
     setAudioModeAsync: jest.fn(async () => {}),
+    setIsAudioActiveAsync: jest.fn(async () => {}),
     getRecordingPermissionsAsync: jest.fn(granted),
     requestRecordingPermissionsAsync: jest.fn(granted),
   };

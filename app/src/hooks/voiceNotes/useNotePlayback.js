@@ -13,6 +13,7 @@ export function useNotePlayback(note) {
       return {
         isLoaded,
         isPlaying: isLoaded && now.isPlaying,
+        isStalled: isLoaded && now.isStalled,
         isUnplayed: isUnplayed(note, now),
         positionMs: isLoaded ? now.positionMs : (now.positions[note.key] ?? 0),
       };

@@ -4,6 +4,7 @@ import {
   requestRecordingPermissionsAsync,
 } from "expo-audio";
 import { holdMicrophone } from "../voice/microphoneHold";
+import { yieldToOtherApps } from "./otherApps";
 import { createRecorder } from "./recorder";
 import { stayAwake } from "./stayAwake";
 
@@ -23,6 +24,7 @@ export async function startTake() {
     recorder?.release();
     letSleep();
     await giveBack();
+    yieldToOtherApps();
   }
 
   try {

@@ -5,11 +5,13 @@ import { accountStorage } from "../accountStorage";
 import { showToast } from "../toast";
 import { prepareToPlay } from "../voice/microphoneHold";
 import { noteAfter } from "./notes";
+import { yieldToOtherApps } from "./otherApps";
 import { openPlayer } from "./player";
 import { stayAwake } from "./stayAwake";
 
 const SPEEDS = [1, 1.5, 2];
 const ROW_DELAY = 300;
+const STALL_DELAY = 500;
 const STORAGE = "notePlayback";
 const REMEMBERED_NOTES = 2000;
 
@@ -17,6 +19,7 @@ const { getState, setState } = playbackStore;
 let player = null;
 let letSleep = null;
 let rowTimer = null;
+let stallTimer = null;
 
 /** The header's row moves the page, so it waits until the bubble is out of sight, and then it stays. */
 function showRowSoon() {
@@ -43,12 +46,24 @@ function remember(key, ms) {
   save();
 }
 
+/** A note that should be playing and does not move is waiting for the network. */
+function watchForStall() {
+  clearTimeout(stallTimer);
+  setState({ isStalled: false });
+  if (getState().isPlaying)
+    stallTimer = setTimeout(() => setState({ isStalled: true }), STALL_DELAY);
+}
+
 function showPlaying(isPlaying) {
   if (isPlaying === getState().isPlaying) return;
   setState({ isPlaying });
   letSleep?.();
   letSleep = isPlaying ? stayAwake("playback") : null;
-  if (!isPlaying) rememberPosition();
+  watchForStall();
+  if (isPlaying) return;
+  rememberPosition();
+  // By then the next note has begun, if there is one.
+  queueMicrotask(yieldToOtherApps);
 }
 
 export function rememberPosition() {
@@ -73,9 +88,12 @@ function load(note) {
   player = openPlayer(note.url, {
     startMs,
     onPlayingChange: showPlaying,
+    onSuspend: () => closeNote(),
 
     onProgress(positionMs) {
+      if (positionMs === getState().positionMs) return;
       setState({ positionMs });
+      watchForStall();
       if (positionMs > 0 && !(note.key in getState().positions))
         remember(note.key, 0);
     },
@@ -129,8 +147,7 @@ export function seekNote({ key, durationMs }, ms) {
 export function changeSpeed() {
   const speed = SPEEDS[(SPEEDS.indexOf(getState().speed) + 1) % SPEEDS.length];
   setState({ speed });
-  // On iOS, setting a rate also starts the sound.
-  if (getState().isPlaying) player.setSpeed(speed);
+  player?.setSpeed(speed);
   save();
 }
 

@@ -1,12 +1,16 @@
 /** One sound, loaded and ready to be played from `startMs`. */
 import { createAudioPlayer } from "expo-audio";
+import { AppState } from "react-native";
 import { SECOND } from "#protocol/limits";
 import { mediaSource } from "../media/source";
 
-/** `onPlayingChange` tells of what the system does, as for a call or unplugged headphones. */
+/**
+ * `onPlayingChange` tells of what the system does, as for a call. `onSuspend` must close the player, which
+ * expo-audio would otherwise start again with the app, however much later and even behind the app lock.
+ */
 export function openPlayer(
   url,
-  { startMs, onProgress, onPlayingChange, onEnd, onError },
+  { startMs, onProgress, onPlayingChange, onSuspend, onEnd, onError },
 ) {
   const player = createAudioPlayer(mediaSource(url), {
     updateInterval: 80,
@@ -29,6 +33,10 @@ export function openPlayer(
     wasPlaying = status.playing;
     onPlayingChange(wasPlaying);
   });
+  const watching = AppState.addEventListener(
+    "change",
+    (state) => state === "background" && onSuspend(),
+  );
 
   return {
     play: () => player.play(),
@@ -37,6 +45,7 @@ export function openPlayer(
     setSpeed: (speed) => player.setPlaybackRate(speed, "high"),
     close() {
       listening.remove();
+      watching.remove();
       player.pause();
       player.remove();
       player.release();

@@ -1,6 +1,9 @@
 import { AudioModule } from "expo-audio";
 import { recorderOptions } from "./recorderOptions";
 
+/** The sound is only in the tab's memory until the recording stops. */
+const askBeforeLeaving = (event) => event.preventDefault();
+
 /**
  * When a microphone is unplugged the browser stops by itself. expo-audio then misses the sound, and
  * its `stop` never ends, so this one listens for the sound from the start.
@@ -11,6 +14,7 @@ class Recorder extends AudioModule.AudioRecorderWeb {
     this.sound = new Promise((resolve) =>
       this.mediaRecorder.addEventListener("dataavailable", resolve),
     );
+    addEventListener("beforeunload", askBeforeLeaving);
   }
 
   async stop() {
@@ -18,7 +22,9 @@ class Recorder extends AudioModule.AudioRecorderWeb {
     this.uri = URL.createObjectURL((await this.sound).data);
   }
 
-  release() {}
+  release() {
+    removeEventListener("beforeunload", askBeforeLeaving);
+  }
 }
 
 export const createRecorder = () => new Recorder(recorderOptions("web"));

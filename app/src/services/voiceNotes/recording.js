@@ -41,6 +41,9 @@ function measure(take) {
 
 function tick() {
   const { phase, elapsedMs: before } = getState();
+  // After Siri or an alarm, iOS starts even a recorder that the person had paused.
+  if (phase === "paused" && current.take.read().isRecording)
+    current.take.pause();
   if (phase !== "recording") return;
   const isRecording = measure(current.take);
   const { elapsedMs } = getState();

@@ -1,9 +1,16 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native";
 import {
   devices,
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
 } from "expo-audio";
 import { disk } from "expo-file-system";
 import { AppState, Platform } from "react-native";
@@ -69,6 +76,9 @@ async function speakFor(durationMillis, shown) {
   return recorder;
 }
 
+/** What lets other apps' music come back. Android would refuse to play after it. */
+const SESSION_ENDED = { android: undefined, ios: [false] }[Platform.OS];
+
 const seeComposer = () => screen.findByLabelText("Message #general");
 
 describe("voice notes on a phone", () => {
@@ -97,6 +107,9 @@ describe("voice notes on a phone", () => {
     touch("Release", { dy: -100 });
     await press("Pause recording");
     expect(locked.state).toBe("paused");
+    // As iOS does when Siri has finished.
+    locked.record();
+    await waitFor(() => expect(locked.state).toBe("paused"));
     await press("Resume recording");
     await speakFor(4000, "0:04");
     await press("Send voice note");
@@ -112,6 +125,7 @@ describe("voice notes on a phone", () => {
     expect(setAudioModeAsync).toHaveBeenLastCalledWith(
       expect.objectContaining({ allowsRecording: false }),
     );
+    expect(setIsAudioActiveAsync.mock.lastCall).toEqual(SESSION_ENDED);
   });
 
   it("keeps a draft after the background, a call or five minutes, also across a restart", async () => {
@@ -206,5 +220,28 @@ describe("voice notes on a phone", () => {
     second.report({ error: "Source error" });
     expect(await screen.findByText(/could not be played/)).toBeTruthy();
     expect(screen.getAllByLabelText("Not played yet")).toHaveLength(1);
+  });
+
+  it("shows that a note waits for the network, and lets go of it in the background", async () => {
+    const world = createWorld();
+    world.store(world.friend, { attachments: [addRecord(world).id] });
+    await renderChat(world);
+    const note = within(await screen.findByLabelText("Voice note"));
+
+    AppState.addEventListener.mockClear();
+    fireEvent.press(note.getByLabelText("Play voice note"));
+    const [[, onAppState]] = AppState.addEventListener.mock.calls;
+    const player = devices.players.at(-1);
+    await note.findByLabelText("Loading");
+    player.report();
+    act(() => player.report({ currentTime: 9 }));
+    expect(note.queryByLabelText("Loading")).toBeNull();
+
+    setIsAudioActiveAsync.mockClear();
+    onAppState("background");
+    await note.findByLabelText("Play voice note");
+    expect(player.remove).toHaveBeenCalled();
+    expect(note.getByText("0:09")).toBeTruthy();
+    expect(setIsAudioActiveAsync.mock.lastCall).toEqual(SESSION_ENDED);
   });
 });
