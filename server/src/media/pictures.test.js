@@ -153,11 +153,17 @@ describe("pictures", { concurrency: 3 }, () => {
     }
   });
 
-  it("keeps an animated PNG moving", async () => {
-    const { record, metadata } = await served(
-      encode("-f lavfi -i testsrc=s=32x32:r=5:d=1", "apng"),
-    );
-    assert.deepEqual([record.type, metadata.pages], ["gif", 5]);
+  it("loops an animated PNG or AVIF, and a GIF that was made to play once", async () => {
+    const options = { apng: "", avif: "-cpu-used 8", gif: "-loop -1" };
+    for (const [format, args] of Object.entries(options)) {
+      const { record, metadata } = await served(
+        encode(`-f lavfi -i testsrc=s=32x32:r=5:d=1 ${args}`, format),
+      );
+      assert.deepEqual(
+        [record.type, metadata.pages, metadata.loop],
+        ["gif", 5, 0],
+      );
+    }
   });
 
   it("converts a large animation from the queue, at the size it first announced", async () => {

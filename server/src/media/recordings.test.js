@@ -99,6 +99,20 @@ describe("videos and voice notes", { concurrency: 3 }, () => {
     assert.equal((await quarters(await firstFrame(file))).redAt, "top right");
   });
 
+  it("converts HDR that does not name its colours", async () => {
+    const { tracks } = await served(
+      clip(`${HEVC} -pix_fmt yuv420p10le -color_trc smpte2084`),
+    );
+    assert.equal(tracks[0].color_transfer, "bt709");
+  });
+
+  it("weaves a camcorder's fields into frames, and thins slow motion to 60 a second", async () => {
+    const camcorder = await served(clip(`${H264} -flags +ildct`, "m2ts"));
+    assert.equal(camcorder.tracks[0].field_order, "progressive");
+    const slowMotion = await served(clip(`${HEVC} -pix_fmt yuv420p -r 240`));
+    assert.equal(slowMotion.tracks[0].avg_frame_rate, "60/1");
+  });
+
   it("measures and converts a browser's WebM of odd size that states no length", async () => {
     const { record, codecs, tracks } = await served(
       clip("-s 127x63 -c:v libvpx -c:a libopus -live 1", "webm"),

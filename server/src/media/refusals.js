@@ -87,6 +87,11 @@ export const diskFull = refusal(
   "disk_full",
   "The server has run out of storage space. Tell whoever runs it, and try again later.",
 );
+export const noFfmpeg = refusal(
+  501,
+  "no_ffmpeg",
+  "This server cannot convert that file until a recent, full ffmpeg is installed on it. Tell whoever runs it.",
+);
 export const missing = refusal(
   404,
   "media_missing",

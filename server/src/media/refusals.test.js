@@ -5,7 +5,7 @@ import { json } from "node:stream/consumers";
 import { afterEach, before, describe, it } from "node:test";
 import { crc32 } from "node:zlib";
 import { MAX_BYTES, MEGABYTE } from "#protocol/media";
-import { startServer, until, useServer } from "#testing";
+import { startServer, temporaryFolder, until, useServer } from "#testing";
 import { attemptUpload, storedFiles, upload } from "../../testing/media.js";
 import {
   animation,
@@ -166,6 +166,16 @@ describe("a refused upload", () => {
       throw Object.assign(new Error("write failed"), { code: "ENOSPC" });
     }, 1);
     await assertRefused(photo(), 507, /storage space/);
+  });
+
+  it("says that ffmpeg is missing, and still takes photos", async (t) => {
+    const video = await clip(H264);
+    const { PATH } = process.env;
+    t.after(() => Object.assign(process.env, { PATH }));
+    process.env.PATH = temporaryFolder();
+    await assertRefused(video, 501, /ffmpeg/);
+    const { id } = await upload(ada, await photo());
+    await ada.call("DELETE", `/media/${id}`);
   });
 
   it("holds each person to their quota, until they delete something", async (t) => {

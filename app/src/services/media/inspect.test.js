@@ -12,6 +12,7 @@ it.each([
   ["RIFF\n\0\0\0WEBPVP8X..ANIM..ANMF", "gif", "image/webp"],
   ["RIFF\n\0\0\0WEBPVP8 ", "image", "image/webp"],
   ["\0\0\0\x18ftypheic", "image", "image/heic"],
+  ["\0\0\0\x2cftypavis", "gif", "image/avif"],
   ["\0\0\0\x14ftypqt  ", "video", "video/mp4"],
   ["\x1aE\xdf\xa3", "video", "video/webm"],
 ])("knows %j by its bytes, whatever it is called", (head, type, mime) => {

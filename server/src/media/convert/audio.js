@@ -3,7 +3,13 @@ import { join } from "node:path";
 import { SECOND } from "#protocol/limits";
 import { MAX_VOICE_NOTE, toWaveform } from "#protocol/media";
 import { damaged, tooLong } from "../refusals.js";
-import { ffmpeg, isPlainAac, readFrom, writeMp4 } from "./ffmpeg.js";
+import {
+  ffmpeg,
+  isPlainAac,
+  onlyTracks,
+  readFrom,
+  writeMp4,
+} from "./ffmpeg.js";
 
 /** A recorder takes a moment to stop, and that must not cost anyone a five-minute note. */
 const LONGEST = MAX_VOICE_NOTE + 2 * SECOND;
@@ -13,7 +19,7 @@ const ENCODE = "-c:a aac -aac_coder fast -b:a 64k -ac 1 -ar 32000".split(" ");
 
 export async function prepareAudio({ source, scratch, tracks: { audio } }) {
   const file = join(scratch, "file");
-  const track = ["-map", `0:${audio.index}`, "-t", LONGEST / SECOND + 1];
+  const track = [onlyTracks({ audio }), "-t", LONGEST / SECOND + 1];
 
   const bytes = await ffmpeg([
     readFrom(source),

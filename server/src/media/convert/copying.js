@@ -2,6 +2,7 @@
 import { createReadStream } from "node:fs";
 import { buffer } from "node:stream/consumers";
 import { MEGABYTE } from "#protocol/media";
+import { frameRate } from "./ffmpeg.js";
 
 /** The start of a side message that holds a maker's own data, other than x264's list of its settings. */
 // eslint-disable-next-line no-control-regex -- it matches bytes
@@ -31,9 +32,8 @@ export async function copyPicture(source) {
  * number of frames is not known, or when the room would make the file noticeably larger.
  */
 export function roomForIndex({ video, audio, claimedMs }, size) {
-  const [frames, seconds] = video.avg_frame_rate.split("/");
   const perSecond =
-    frames / seconds + (audio?.sample_rate ?? 0) / AAC_FRAME_SAMPLES;
+    frameRate(video) + (audio?.sample_rate ?? 0) / AAC_FRAME_SAMPLES;
   const bytes =
     INDEX_HEAD_BYTES +
     Math.ceil((INDEX_BYTES_PER_FRAME * perSecond * claimedMs) / 1000);

@@ -2,8 +2,13 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { MEGABYTE } from "#protocol/media";
-import { Refusal } from "../../infra/errors.js";
-import { damaged, isOutOfRoom, notMedia, tooSlow } from "../refusals.js";
+import {
+  damaged,
+  isOutOfRoom,
+  noFfmpeg,
+  notMedia,
+  tooSlow,
+} from "../refusals.js";
 import { paceOf, yieldToServer } from "./pace.js";
 
 /** None of these can name another file or an address, as a playlist would. */
@@ -12,6 +17,9 @@ const DEMUXERS =
 
 /** ffmpeg says these of a file that is cut off, and then ends as if all were well. */
 const CUT_OFF = /partial file|ended prematurely/i;
+
+/** An ffmpeg that is too old or was built without something says these, of any file. */
+const UNABLE = /Unknown encoder|No such filter|Unrecognized option/;
 
 export const readFrom = (path) => [
   ["-protocol_whitelist", "file"],
@@ -26,13 +34,9 @@ export const writeMp4 = (path, roomForIndex) => [
   ["-f", "mp4", path],
 ];
 
-function explain(error, program) {
-  if (error.code === "ENOENT")
-    return new Refusal(
-      501,
-      "no_ffmpeg",
-      `This server cannot take videos or voice notes until ${program} is installed on it.`,
-    );
+function explain(error) {
+  if (error.code === "ENOENT" || UNABLE.test(error.stderr))
+    return Object.assign(noFfmpeg(), { cause: error });
   if (error.name === "AbortError" || isOutOfRoom(error)) return error;
   if (error.killed) return tooSlow();
   const isUnknown = /not on whitelist|decoder.* not found/i.test(error.message);
@@ -54,7 +58,7 @@ async function run(program, args, { isQueued, signal } = {}) {
   );
   yieldToServer(running.child, pace);
   const { stdout, stderr } = await running.catch((error) => {
-    throw explain(error, program);
+    throw explain(error);
   });
   if (isOutOfRoom({ message: stderr })) throw new Error(stderr);
   if (CUT_OFF.test(stderr)) throw damaged();
@@ -80,15 +84,25 @@ export async function probe(path, options) {
   );
   const known = streams.filter((stream) => stream.codec_name);
   const sounds = known.filter((stream) => stream.codec_type === "audio");
+  const pictures = known.filter(
+    ({ codec_type, disposition }) =>
+      codec_type === "video" && !disposition.attached_pic,
+  );
   return {
-    video: known.find(
-      ({ codec_type, disposition }) =>
-        codec_type === "video" && !disposition.attached_pic,
-    ),
+    // A moving AVIF puts a still before its frames.
+    video: pictures.find((stream) => stream.nb_frames !== "1") ?? pictures[0],
     // An iPhone puts spatial sound, which ffmpeg cannot decode, beside a plain AAC track.
     audio: sounds.find((stream) => stream.codec_name === "aac") ?? sounds[0],
     claimedMs: Math.round(format.duration * 1000) || null,
   };
+}
+
+export const onlyTracks = ({ video, audio }) =>
+  [video, audio].filter(Boolean).map(({ index }) => ["-map", `0:${index}`]);
+
+export function frameRate(video) {
+  const [frames, seconds] = video.avg_frame_rate.split("/");
+  return frames / seconds;
 }
 
 export const isPlainAac = ({ codec_name, profile, channels }) =>

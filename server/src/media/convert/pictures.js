@@ -27,9 +27,10 @@ const QUICK_ANIMATION_PIXELS = 8_000_000;
 /** A small file can describe hours of work. */
 const MAX_ANIMATION_PIXELS = 2_000_000_000;
 
+/** They loop for ever, since one that plays once would be over before anyone looked. */
 const ANIMATION_ENCODINGS = {
-  gif: { effort: 1, keepDuplicateFrames: true },
-  webp: { effort: 1, quality: 80 },
+  gif: { loop: 0, effort: 1, keepDuplicateFrames: true },
+  webp: { loop: 0, effort: 1, quality: 80 },
 };
 
 /** Cameras write small faults that every viewer forgives, so only warnings are let through. */

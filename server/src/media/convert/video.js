@@ -5,36 +5,35 @@ import { damaged } from "../refusals.js";
 import { copyPicture, roomForIndex } from "./copying.js";
 import {
   ffmpeg,
+  frameRate,
   isPlainAac,
   measuringPass,
+  onlyTracks,
   probe,
   readFrom,
   writeMp4,
 } from "./ffmpeg.js";
+import { filtersToSdr, isHdr, MARK_AS_SDR } from "./hdr.js";
 
 const LARGEST_COPIED_EDGE = 4096;
 const CONVERTED_EDGE = 1920;
 const POSTER_EDGE = 720;
 
-const TO_SDR = [
-  "zscale=transfer=linear:npl=100",
-  "format=gbrpf32le",
-  "zscale=primaries=bt709",
-  "tonemap=hable:desat=0",
-  "zscale=transfer=bt709:matrix=bt709:range=tv",
-];
-const MARK_AS_SDR = "-color_trc bt709 -color_primaries bt709 -colorspace bt709";
+/** Slow motion is filmed at 120 frames a second or more, which many phones cannot play. */
+const SLOW_MOTION_RATE = 100;
+
 const ENCODE_PICTURE =
   "-c:v libx264 -preset veryfast -crf 23 -maxrate 6M -bufsize 12M -fps_mode vfr";
 const ENCODE_SOUND = "-c:a aac -b:a 128k -ac 2 -ar 48000";
 
-const isHdr = (video) =>
-  ["smpte2084", "arib-std-b67"].includes(video.color_transfer);
+/** As camcorders film. Browsers would show it with combed edges. */
+const isInterlaced = (video) => /^[tb]{2}$/.test(video.field_order);
 
 const playsEverywhere = (video) =>
   video.codec_name === "h264" &&
   /^yuvj?420p$/.test(video.pix_fmt) &&
   Math.max(video.width, video.height) <= LARGEST_COPIED_EDGE &&
+  !isInterlaced(video) &&
   !isHdr(video);
 
 /** With its pixels made square and its rotation applied. */
@@ -55,31 +54,30 @@ function sizeWithin(edge, video) {
   return { width: even(width), height: even(height) };
 }
 
-function filtersFor(edge, video, pixelFormat) {
+async function filtersFor(edge, video, pixelFormat) {
   const { width, height } = sizeWithin(edge, video);
   const filters = [
+    isInterlaced(video) && "yadif",
+    frameRate(video) > SLOW_MOTION_RATE && "fps=60:eof_action=pass",
     `scale=${width}:${height}`,
     "setsar=1",
-    ...(isHdr(video) ? TO_SDR : []),
+    ...(isHdr(video) ? await filtersToSdr() : []),
     `format=${pixelFormat}`,
   ];
-  return ["-vf", filters.join(",")];
+  return ["-vf", filters.filter(Boolean).join(",")];
 }
 
-const encodePicture = (video) => [
-  filtersFor(CONVERTED_EDGE, video, "yuv420p"),
+const encodePicture = async (video) => [
+  await filtersFor(CONVERTED_EDGE, video, "yuv420p"),
   ENCODE_PICTURE.split(" "),
-  isHdr(video) ? MARK_AS_SDR.split(" ") : [],
+  isHdr(video) ? MARK_AS_SDR : [],
 ];
 
 const soundArguments = (audio) =>
   !audio || isPlainAac(audio) ? ["-c:a", "copy"] : ENCODE_SOUND.split(" ");
 
-const onlyTracks = ({ video, audio }) =>
-  [video, audio].filter(Boolean).map(({ index }) => ["-map", `0:${index}`]);
-
 const codecsFor = async (source, { video, audio }) => [
-  playsEverywhere(video) ? await copyPicture(source) : encodePicture(video),
+  await (playsEverywhere(video) ? copyPicture(source) : encodePicture(video)),
   soundArguments(audio),
 ];
 
@@ -87,7 +85,7 @@ async function makePoster({ source, scratch, tracks: { video }, pictures }) {
   const frame = join(scratch, "frame");
   await ffmpeg([
     ["-threads", 1, readFrom(source), onlyTracks({ video }), "-frames:v", 1],
-    filtersFor(POSTER_EDGE, video, "rgb24"),
+    await filtersFor(POSTER_EDGE, video, "rgb24"),
     ["-c:v", "png", "-compression_level", 0, "-f", "image2pipe", frame],
   ]);
   return pictures.run("preview", { source: frame, scratch });
