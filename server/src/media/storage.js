@@ -2,6 +2,7 @@
 import { stat } from "node:fs/promises";
 import { MEGABYTE } from "#protocol/media";
 import { newId } from "../infra/ids.js";
+import { allFinished } from "./allFinished.js";
 import * as queries from "./queries.js";
 import { FILE_KINDS, keyOf } from "./records.js";
 import { diskFull, isOutOfRoom, overQuota } from "./refusals.js";
@@ -46,12 +47,12 @@ export function createStorage({ db, files, clock, config, log }) {
       const id = newId();
       try {
         const { size } = await stat(paths.file ?? paths.original);
-        // Together, so that they share one wait for the disk; all settled, so that a clean-up misses none.
-        const keeping = Object.entries(paths).map(([kind, path]) =>
-          files.keep(keyOf(id, kind), path),
+        // Together, so that they share one wait for the disk.
+        await allFinished(
+          Object.entries(paths).map(([kind, path]) =>
+            files.keep(keyOf(id, kind), path),
+          ),
         );
-        await Promise.allSettled(keeping);
-        await Promise.all(keeping);
         const row = await queries.insert(db, {
           role: "upload",
           ...fields,

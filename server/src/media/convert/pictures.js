@@ -4,6 +4,7 @@ import { join } from "node:path";
 import sharp from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 import { MAX_BYTES, MAX_IMAGE_EDGE, MAX_IMAGE_PIXELS } from "#protocol/media";
+import { allFinished } from "../allFinished.js";
 import {
   damaged,
   tooLarge,
@@ -108,10 +109,20 @@ async function prepareAnimation({ source, scratch }, metadata) {
   };
 }
 
+/** Resolves to a function that starts a pipeline from the picture at its final size. */
+async function shrink(source, metadata) {
+  const { format, compression, isProgressive } = metadata;
+  const input =
+    compression === "hevc" ? await heicToPng(source, metadata) : source;
+  const fromSource = () => read(input).resize(within(MAX_IMAGE_EDGE));
+  // A camera's JPEG streams, and decodes small for a thumbnail, so nothing need wait for all its pixels.
+  return format === "jpeg" && !isProgressive
+    ? fromSource
+    : decoded(fromSource());
+}
+
 async function prepareStill({ source, scratch }, metadata) {
-  const isHeic = metadata.compression === "hevc";
-  const picture = read(isHeic ? await heicToPng(source, metadata) : source);
-  const shrunk = await decoded(picture.resize(within(MAX_IMAGE_EDGE)));
+  const shrunk = await shrink(source, metadata);
 
   // A JPEG has no transparency, and blurs the text of screenshots and drawings.
   const encoded =
@@ -120,7 +131,7 @@ async function prepareStill({ source, scratch }, metadata) {
       : shrunk().jpeg({ quality: 82 });
 
   const file = join(scratch, "file");
-  const [info, { thumbnail, placeholder }] = await Promise.all([
+  const [info, { thumbnail, placeholder }] = await allFinished([
     encoded.toFile(file),
     previewOf(shrunk(), scratch),
   ]);

@@ -1,6 +1,7 @@
 /** Videos: 8-bit H.264 and AAC in MP4. Tracks that are that already are copied, not encoded again. */
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
+import { allFinished } from "../allFinished.js";
 import { damaged } from "../refusals.js";
 import { copyPicture, roomForIndex } from "./copying.js";
 import {
@@ -106,11 +107,10 @@ export async function prepareVideo(upload) {
         writeMp4(file, roomForIndex(tracks, size)),
       ]
     : "-c copy -f null -".split(" ");
-  const reading = measuringPass([readFrom(source), onlyTracks(tracks), output]);
-  const poster = makePoster(upload);
-  await Promise.allSettled([reading, poster]);
-  const measuredMs = await reading;
-  const { placeholder, thumbnail } = await poster;
+  const [measuredMs, { placeholder, thumbnail }] = await allFinished([
+    measuringPass([readFrom(source), onlyTracks(tracks), output]),
+    makePoster(upload),
+  ]);
 
   return {
     type: "video",
