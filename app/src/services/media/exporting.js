@@ -25,12 +25,16 @@ export async function shareAttachment(item) {
   await shareAsync((await download(item)).uri, { mimeType: item.mime });
 }
 
-/** Into the phone's gallery. Resolves to whether the person should be told that it is done. */
-export async function saveAttachment(item) {
+/** Into the phone's gallery. */
+export async function saveFile(uri) {
   const { granted } = await requestPermissionsAsync(WRITE_ONLY, []);
   if (!granted) throw new Error(strings.media.viewer.mayNotSave);
+  await Asset.create(uri);
+}
+
+/** Resolves to whether the person should be told that it is done. */
+export async function saveAttachment(item) {
   const file = await download(item);
-  await Asset.create(file.uri);
-  file.delete();
+  await saveFile(file.uri).finally(() => file.delete());
   return true;
 }

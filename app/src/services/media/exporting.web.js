@@ -12,9 +12,13 @@ export async function shareAttachment(item) {
   });
 }
 
+export async function saveFile(uri, name = "") {
+  const link = document.createElement("a");
+  Object.assign(link, { href: uri, download: name }).click();
+}
+
 /** Resolves to whether the person should be told that it is done; the browser shows its own downloads. */
 export async function saveAttachment(item) {
-  const link = document.createElement("a");
-  Object.assign(link, { href: item.url, download: fileNameOf(item) }).click();
+  await saveFile(item.url, fileNameOf(item));
   return false;
 }

@@ -1,7 +1,10 @@
 /** The system's gallery and camera. Each resolves to `[{ uri, mime }]`, which is empty if the person backs out. */
 import * as ImagePicker from "expo-image-picker";
+import { MAX_BYTES } from "#protocol/media";
 import { strings } from "@/locales";
 import { stayHereDuring } from "../presence/activity";
+import { peekAtFile } from "./deviceFiles";
+import { saveFile } from "./exporting";
 import { inspectFile } from "./inspect";
 import { uploadFile } from "./upload";
 
@@ -32,9 +35,24 @@ export const pickFromGallery = (limit) =>
 export const mayUseCamera = async () =>
   (await ImagePicker.requestCameraPermissionsAsync()).granted;
 
+/** What the camera has just filmed is nowhere else, so a bare refusal would lose it. */
+async function saveIfOversized({ uri }) {
+  const { sizeBytes } = await peekAtFile(uri, 1);
+  const isOversized = sizeBytes > MAX_BYTES.video;
+  if (isOversized) await saveFile(uri);
+  return isOversized;
+}
+
 /** `mediaType` is "images" or "videos": Android's camera opens for one or the other. */
-export const capture = (mediaType) =>
-  launch(ImagePicker.launchCameraAsync, { mediaTypes: [mediaType] });
+export async function capture(mediaType) {
+  const taken = await launch(ImagePicker.launchCameraAsync, {
+    mediaTypes: [mediaType],
+  });
+  const isSaved =
+    taken[0] && (await saveIfOversized(taken[0]).catch(() => false));
+  if (isSaved) throw new Error(strings.media.refused.savedInstead);
+  return taken;
+}
 
 /** One picture, for an avatar or an emoji. Resolves to the server's record, or null. */
 export async function pickAndUpload() {

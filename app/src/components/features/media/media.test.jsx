@@ -95,6 +95,17 @@ it("explains a denied camera, and leads to the settings", async () => {
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
+it("saves to the gallery a recording that is too large to send", async () => {
+  await openChat();
+  const uri = putFile("concert.mp4", "mp4", { bytes: 104_857_601 });
+  answerWith(ImagePicker.launchCameraAsync, uri);
+  await press("Attach");
+  await press("Record a video");
+  await screen.findByText(/^That video is over 100 MB, so it was saved/);
+  expect(Asset.create).toHaveBeenLastCalledWith(uri);
+  expect(screen.queryByLabelText(/^Remove/)).toBeNull();
+});
+
 it("fetches pictures with the session's token, and saves and shares them from the viewer", async () => {
   const { world } = await openChat();
   const photo = newRecord(world);
@@ -111,6 +122,7 @@ it("fetches pictures with the session's token, and saves and shares them from th
   );
 
   await press("Photo");
+  Asset.create.mockClear();
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await press("Save");
   await screen.findByText(/allow the app to add photos/);
