@@ -169,7 +169,16 @@ test("a video plays and seeks, a GIF moves only when it should, and both come by
     await expect.poll(() => read("currentTime")).toBeGreaterThan(0.2);
     expect(await read("videoWidth")).toBe(320);
 
-    await button(ben, "Pause").tap();
+    // The bars leave a playing video, and come back when it stops.
+    const isOnTop = (node) => {
+      const { x, y, width, height } = node.getBoundingClientRect();
+      return node.contains(
+        document.elementFromPoint(x + width / 2, y + height / 2),
+      );
+    };
+    await expect.poll(() => button(ben, "Pause").evaluate(isOnTop)).toBe(false);
+    await button(ben, "Pause").press("Enter");
+    await expect(button(ben, "Play video")).toBeVisible();
     const bar = ben.getByRole("slider", { name: "Position" });
     await bar.tap();
     await expect.poll(() => read("currentTime")).toBeCloseTo(30, 0);

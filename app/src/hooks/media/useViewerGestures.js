@@ -3,8 +3,6 @@ import { useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { duration } from "@/theme/tokens";
 
-const DOUBLE_TAP_SCALE = 2.5;
-
 /** A drag counts as going as far as its speed would carry it in this many seconds. */
 const MOMENTUM = 0.15;
 const TURN_SHARE = 0.3;
@@ -20,7 +18,7 @@ const SETTLING = { duration: duration.quick };
  * picture away. Two fingers or a double tap zoom.
  */
 export function useViewerGestures({
-  zoom: { scale, zoomTo, pinchBy, moveBy, fling },
+  zoom: { scale, zoomTo, toggleAt, pinchBy, moveBy, fling },
   strip,
   pull,
   page,
@@ -88,8 +86,7 @@ export function useViewerGestures({
     .maxDelay(250)
     .maxDistance(3 * TAP_SLOP)
     .onEnd(({ x, y }, isDone) => {
-      if (isDone)
-        zoomTo(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, { x, y }, true);
+      if (isDone) toggleAt({ x, y });
     });
 
   const tap = Gesture.Tap()

@@ -3,6 +3,7 @@ import { useSharedValue, withDecay, withTiming } from "react-native-reanimated";
 import { duration } from "@/theme/tokens";
 
 const MOST = 8;
+const CLOSER = 2.5;
 
 /** A pinch may squeeze a picture this far, and it springs back. */
 const LEAST = 0.6;
@@ -56,6 +57,13 @@ export function useZoom(stage, picture) {
       scale.set(reach(size));
     };
 
+    /** In or out again. A long screenshot comes in until it is as wide as the stage. */
+    const toggleAt = (point) => {
+      "worklet";
+      const closer = Math.max(CLOSER, width / pictureWidth);
+      zoomTo(scale.get() > 1 ? 1 : closer, point, true);
+    };
+
     const pinchBy = (factor, point) => {
       "worklet";
       const size = within(scale.get() * factor, LEAST, MOST);
@@ -79,6 +87,6 @@ export function useZoom(stage, picture) {
       y.set(withDecay({ velocity: velocityY, clamp: [-slack.y, slack.y] }));
     };
 
-    return { scale, x, y, zoomTo, pinchBy, moveBy, fling };
+    return { scale, x, y, zoomTo, toggleAt, pinchBy, moveBy, fling };
   }, [scale, x, y, width, height, pictureWidth, pictureHeight]);
 }

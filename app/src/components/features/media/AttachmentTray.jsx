@@ -28,7 +28,6 @@ const AttachmentTray = ({ channelId }) => {
       >
         {files.map((file, index) => (
           <View key={file.key} style={styles.preview}>
-            {!file.width && <Glyph name="image-outline" tone="muted" />}
             <Picture item={asAttachment(file)} />
             <CornerTag item={file} style={styles.tag} />
             <Touchable

@@ -1,14 +1,20 @@
 import { Image } from "expo-image";
 import { memo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import Glyph from "@/components/ui/Glyph";
 import { useRetryWhenBack } from "@/hooks/media/useRetryWhenBack";
 import { mediaSource } from "@/services/media/source";
 import { duration } from "@/theme/tokens";
 import { BENEATH_PICTURE } from "./overPicture";
 
-function urlOf({ type, url, thumbnailUrl }, isFull) {
+/** The thumbnail of a panorama or a long screenshot is too thin to fill a frame, and the whole is small. */
+const isSliver = ({ type, width, height }) =>
+  type === "image" && Math.max(width / height, height / width) > 3;
+
+function urlOf(item, isFull) {
+  const { type, url, thumbnailUrl } = item;
   if (type === "video") return thumbnailUrl;
-  return isFull ? url : (thumbnailUrl ?? url);
+  return isFull || isSliver(item) ? url : (thumbnailUrl ?? url);
 }
 
 /**
@@ -25,6 +31,14 @@ const Picture = ({ item, isFull, slot = item.id, onError, ...props }) => {
     fail();
     onError?.();
   };
+
+  // This device cannot decode the file, as with HEIC in a browser. The server's copy will show.
+  if (!item.width)
+    return (
+      <View style={[styles.picture, styles.backed, styles.standIn]}>
+        <Glyph name="image-outline" tone="onScrim" />
+      </View>
+    );
 
   return (
     <Image
@@ -49,6 +63,7 @@ const Picture = ({ item, isFull, slot = item.id, onError, ...props }) => {
 
 const styles = StyleSheet.create({
   picture: { position: "absolute", inset: 0, pointerEvents: "none" },
+  standIn: { alignItems: "center", justifyContent: "center" },
   backed: { backgroundColor: BENEATH_PICTURE },
 });
 

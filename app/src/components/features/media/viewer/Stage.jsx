@@ -2,20 +2,19 @@ import { useVideoPlayer } from "expo-video";
 import { useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { useSharedValue, withTiming } from "react-native-reanimated";
 import { useIsWide } from "@/context/windowSize";
 import { useKeys, useWheelZoom } from "@/hooks/media/useDeskControls";
 import { useStageStyles } from "@/hooks/media/useStageStyles";
+import { useViewerBars } from "@/hooks/media/useViewerBars";
 import { useViewerGestures } from "@/hooks/media/useViewerGestures";
 import { useZoom } from "@/hooks/media/useZoom";
 import { mediaSource } from "@/services/media/source";
+import { togglePlayback } from "@/services/media/togglePlayback";
 import { duration, space } from "@/theme/tokens";
 import { BEHIND_PICTURE } from "../overPicture";
 import Slide from "./Slide";
+import Strip from "./Strip";
 import VideoStatus from "./VideoStatus";
 import ViewerBars from "./ViewerBars";
 
@@ -46,7 +45,6 @@ const Stage = ({
   const item = items[index];
   const isWide = useIsWide();
   const [stage, setStage] = useState(useWindowDimensions());
-  const [hasBars, setHasBars] = useState(true);
   const picture = fit(item, stage);
   const pageWidth = stage.width + space.large;
   const zoom = useZoom(stage, picture);
@@ -55,6 +53,7 @@ const Stage = ({
   const isVideo = item.type === "video" && item.state === "ready";
   const source = isVideo ? mediaSource(item.url) : null;
   const player = useVideoPlayer(source);
+  const bars = useViewerBars(player);
 
   useEffect(() => {
     strip.set(withTiming(page, { duration: duration.quick }));
@@ -76,8 +75,11 @@ const Stage = ({
   const handleTap = ({ x }) => {
     const reach = (picture.width * zoom.scale.get()) / 2;
     if (isWide && Math.abs(x - stage.width / 2) > reach) onClose();
-    else setHasBars((had) => !had);
+    else if (isWide && isVideo && bars.areShown) togglePlayback(player);
+    else bars.toggle();
   };
+  const handlePointerMove = ({ nativeEvent }) =>
+    isVideo && nativeEvent.pointerType === "mouse" && bars.show();
 
   const neighbours = {
     hasPrevious: index > 0,
@@ -95,9 +97,6 @@ const Stage = ({
     onClose,
   });
 
-  const sliding = useAnimatedStyle(() => ({
-    transform: [{ translateX: -strip.get() * pageWidth }],
-  }));
   const { arriving, fading } = useStageStyles({
     id: item.id,
     stage,
@@ -106,60 +105,59 @@ const Stage = ({
     pull,
   });
 
-  const renderSlide = (step) => {
-    const shown = items[index + step];
-    if (!shown) return null;
-    const left = (page + step) * pageWidth;
-
-    return (
-      <View
-        key={shown.id}
-        aria-hidden={step !== 0}
-        style={[styles.page, { left, width: stage.width }]}
-      >
-        <Slide
-          item={shown}
-          size={fit(shown, stage)}
-          zoom={zoom}
-          isCurrent={step === 0}
-          player={step === 0 && isVideo ? player : null}
-        />
-      </View>
-    );
-  };
+  const renderSlide = (shown, isCurrent) => (
+    <Slide
+      item={shown}
+      size={fit(shown, stage)}
+      zoom={zoom}
+      isCurrent={isCurrent}
+      player={isCurrent && isVideo ? player : null}
+    />
+  );
 
   return (
     <View
       onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+      onPointerMove={handlePointerMove}
       style={styles.stage}
     >
       <Animated.View style={[styles.darkness, fading]} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.stage}>
           <Animated.View style={[styles.stage, arriving]}>
-            <Animated.View style={[styles.strip, sliding]}>
-              {[-1, 0, 1].map(renderSlide)}
-            </Animated.View>
+            <Strip
+              items={items}
+              index={index}
+              page={page}
+              position={strip}
+              pageWidth={pageWidth}
+            >
+              {renderSlide}
+            </Strip>
           </Animated.View>
         </View>
       </GestureDetector>
       {/* As a style, "box-none" is lost on an animated view in a browser. */}
-      <Animated.View pointerEvents="box-none" style={[styles.bars, fading]}>
-        {isVideo && (
-          <View style={styles.middle}>
-            <VideoStatus key={item.id} player={player} source={source} />
-          </View>
-        )}
-        {hasBars && (
-          <ViewerBars
-            item={item}
-            album={items.filter((other) => other.messageId === item.messageId)}
-            player={isVideo ? player : null}
-            {...neighbours}
-            onShowInChat={onShowInChat}
-            onClose={onClose}
-          />
-        )}
+      {isVideo && (
+        <Animated.View pointerEvents="box-none" style={[styles.middle, fading]}>
+          <VideoStatus key={item.id} player={player} source={source} />
+        </Animated.View>
+      )}
+      <Animated.View
+        pointerEvents="box-none"
+        onFocus={bars.show}
+        onTouchStart={bars.show}
+        onTouchMove={bars.show}
+        style={[styles.bars, !bars.areShown && styles.buried, fading]}
+      >
+        <ViewerBars
+          item={item}
+          album={items.filter((other) => other.messageId === item.messageId)}
+          player={isVideo ? player : null}
+          {...neighbours}
+          onShowInChat={onShowInChat}
+          onClose={onClose}
+        />
       </Animated.View>
     </View>
   );
@@ -168,25 +166,17 @@ const Stage = ({
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: "hidden" },
   darkness: { ...StyleSheet.absoluteFill, backgroundColor: BEHIND_PICTURE },
-  strip: { flex: 1 },
-  page: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-  },
   middle: {
     ...StyleSheet.absoluteFill,
     alignItems: "center",
     justifyContent: "center",
-    pointerEvents: "box-none",
   },
   bars: {
     ...StyleSheet.absoluteFill,
     justifyContent: "space-between",
   },
+  // Beneath the darkness, where a keyboard and a screen reader still find them.
+  buried: { zIndex: -1 },
 });
 
 export default Stage;
