@@ -54,26 +54,34 @@ class Playback extends AudioWorkletProcessor {
   }
 }
 
-/** Posts the microphone's samples, one frame at a time. */
+/** Posts the microphone's samples, one frame at a time. They come by its input, or as `{ samples, rate }` messages. */
 class Capture extends AudioWorkletProcessor {
   ring = new Float32Array(RING_LENGTH);
   heardCount = 0;
-  madeCount = 0;
+  position = 0;
+  filled = 0;
 
   constructor({ processorOptions: { engineRate, frameSamples } }) {
     super();
-    this.density = sampleRate / engineRate;
+    this.engineRate = engineRate;
     this.frame = new Float32Array(frameSamples);
+    this.port.onmessage = ({ data }) => this.hear(data.samples, data.rate);
   }
 
-  process([[input = []]]) {
-    const { ring, frame, density } = this;
-    for (const sample of input) ring[wrap(this.heardCount++)] = sample;
-    while ((this.madeCount + REACH) * density < this.heardCount) {
-      const at = this.madeCount % frame.length;
-      frame[at] = sampleAt(ring, this.madeCount++ * density, density);
-      if (at === frame.length - 1) this.port.postMessage(frame);
+  hear(samples, rate) {
+    const { ring, frame } = this;
+    const density = rate / this.engineRate;
+    for (const sample of samples) ring[wrap(this.heardCount++)] = sample;
+    while (this.position + REACH * density < this.heardCount) {
+      frame[this.filled] = sampleAt(ring, this.position, density);
+      this.position += density;
+      this.filled = (this.filled + 1) % frame.length;
+      if (this.filled === 0) this.port.postMessage(frame);
     }
+  }
+
+  process([[input]]) {
+    if (input) this.hear(input, sampleRate);
     return true;
   }
 }

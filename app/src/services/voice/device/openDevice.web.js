@@ -1,5 +1,6 @@
 /** The browser's microphone and speakers. `openDevice.js` describes what a device offers. */
 import { FRAME_SAMPLES, SAMPLE_RATE } from "#protocol/voice/frame";
+import { feedMicrophone } from "./feedMicrophone.web";
 import { TICK_MS } from "./tick";
 
 const WORKLET_URL = "/voice-worklet.js";
@@ -20,7 +21,7 @@ export function openDevice({ mix, events, outputId }) {
   // Missing on a page without HTTPS, where `ready` fails.
   const { mediaDevices } = navigator;
   const ticker = setInterval(events.onTick, TICK_MS);
-  let playback, capture, source;
+  let playback, capture, microphone;
 
   async function start() {
     context.resume();
@@ -37,7 +38,7 @@ export function openDevice({ mix, events, outputId }) {
       channelCountMode: "explicit",
       processorOptions,
     });
-    capture.port.onmessage = ({ data }) => source && events.onSamples(data);
+    capture.port.onmessage = ({ data }) => microphone && events.onSamples(data);
     context.onstatechange = () =>
       events.onInterruption(context.state !== "running");
     mediaDevices.addEventListener("devicechange", listRoutes);
@@ -60,15 +61,15 @@ export function openDevice({ mix, events, outputId }) {
     events.onRoutes({
       inputs: named("audioinput"),
       outputs: context.setSinkId ? named("audiooutput") : [],
-      inputId: source?.mediaStream.getTracks()[0].getSettings().deviceId,
+      inputId: microphone?.track.getSettings().deviceId,
       outputId: context.sinkId || "default",
     });
   }
 
   function stopMicrophone() {
-    source?.mediaStream.getTracks().forEach((track) => track.stop());
-    source?.disconnect();
-    source = null;
+    microphone?.track.stop();
+    microphone?.stopFeeding();
+    microphone = null;
   }
 
   return {
@@ -99,8 +100,7 @@ export function openDevice({ mix, events, outputId }) {
         const [track] = stream.getTracks();
         if (context.state === "closed") return track.stop();
         track.onended = stopMicrophone;
-        source = context.createMediaStreamSource(stream);
-        source.connect(capture);
+        microphone = { track, stopFeeding: feedMicrophone(track, capture) };
         listRoutes();
       } catch (error) {
         throw Object.assign(error, {
