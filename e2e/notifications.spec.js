@@ -12,12 +12,12 @@ const NOTIFIED = {
 const workerOf = async (context) =>
   context.serviceWorkers()[0] ?? (await context.waitForEvent("serviceworker"));
 
-const notificationsIn = (page) =>
-  page.evaluate(async () =>
-    (await (await navigator.serviceWorker.ready).getNotifications()).map(
-      ({ body }) => body,
-    ),
-  );
+const notificationsIn = (pageOrWorker) =>
+  pageOrWorker.evaluate(async () => {
+    const registration =
+      self.registration ?? (await navigator.serviceWorker.ready);
+    return (await registration.getNotifications()).map(({ body }) => body);
+  });
 
 /** What the browser does at a tap on the newest notification, or when a `reply` is typed into it. */
 const respond = (worker, reply) =>
@@ -62,7 +62,7 @@ test("acceptance 3, a reply with a mention brings a push and an item, and each l
   await button(adas, "Send").click();
   await expect.poll(() => notificationsIn(bens)).toEqual(["Ada: @Ben you do"]);
   await button(bens, "Notifications, 1 unread").click();
-  await button(bens, /Ada mentioned you in #general/).click();
+  await button(bens, /Ada mentioned you.*#general/).click();
   await expect(bens).toHaveURL(new RegExp(`${chatPath(group)}\\?messageId=`));
   await expect.poll(() => notificationsIn(bens)).toEqual([]);
 
@@ -97,9 +97,15 @@ test("acceptance 3, a reply with a mention brings a push and an item, and each l
     await button(bens, "Back").click();
   });
 
-  await test.step("a reply also posts once the tab is closed", async () => {
+  await test.step("once the tab is closed a reply still posts, or says that it has not", async () => {
     await receive("still up?");
     await bens.close();
+    await server.stop();
+    await respond(worker, "barely");
+    expect(await notificationsIn(worker)).toEqual([
+      expect.stringContaining("not sent yet"),
+    ]);
+    await server.start();
     await respond(worker, "barely");
     expect((await texts()).slice(-4)).toEqual([
       "pegs too",

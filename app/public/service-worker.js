@@ -68,8 +68,8 @@ async function open(data) {
 }
 
 /** It is kept first, so that whatever fails next, the app finds it when it starts. */
-async function reply(text, data) {
-  const { channelId, clientId } = data;
+async function reply(text, { title, tag, icon, data }) {
+  const { channelId, clientId, unsentWords } = data;
   const replies = await caches.open(REPLIES);
   await replies.put(`/${clientId}`, Response.json({ text, data }));
 
@@ -80,7 +80,13 @@ async function reply(text, data) {
     headers: { "content-type": "application/json" },
     body: JSON.stringify({ clientId, text }),
   }).catch(() => {});
-  if (response?.ok) await replies.delete(`/${clientId}`);
+  if (response?.ok) return replies.delete(`/${clientId}`);
+  return self.registration.showNotification(title, {
+    tag,
+    icon,
+    data,
+    body: unsentWords,
+  });
 }
 
 self.addEventListener("notificationclick", (event) => {
@@ -88,8 +94,6 @@ self.addEventListener("notificationclick", (event) => {
   notification.close();
   // A browser with no reply field shows the action as a button, which then opens the chat.
   event.waitUntil(
-    event.reply
-      ? reply(event.reply, notification.data)
-      : open(notification.data),
+    event.reply ? reply(event.reply, notification) : open(notification.data),
   );
 });

@@ -16,8 +16,7 @@ export default {
   emptyTitle: "Nothing yet",
   emptyHelp: "Mentions of you, and news of your groups and roles, appear here.",
   headlines: {
-    mention: ({ detail, channelName }) =>
-      `${detail.author.displayName} mentioned you in #${channelName}`,
+    mention: ({ detail }) => `${detail.author.displayName} mentioned you`,
     verified: ({ detail, groupName }) =>
       `${groupName} is ${detail.isVerified ? "now" : "no longer"} verified`,
     affiliation: ({ detail: { voucherName, vouchedName, isVouched } }) =>
@@ -61,5 +60,6 @@ export default {
   hiddenTitle: "Group Chat",
   hiddenBody: "Something new is waiting. Unlock the app to see it.",
   replyWaiting: "Your reply will be sent when you are back online.",
+  replyKept: "Your reply is not sent yet. Open the chat to send it.",
   replyFailed: "Your reply was not sent. Open the chat to see it.",
 };

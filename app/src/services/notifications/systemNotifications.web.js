@@ -19,7 +19,7 @@ export const systemNotifications = {
     const [earlier] = await shownWith({ tag: id });
     if (earlier?.body === body && earlier.data.createdAt === data.createdAt)
       return;
-    const { reply } = strings.notifications;
+    const { reply, replyKept } = strings.notifications;
     const action = { action: "reply", type: "text", title: reply };
     await (
       await serviceWorker.ready
@@ -27,7 +27,7 @@ export const systemNotifications = {
       tag: id,
       renotify: true,
       body,
-      data,
+      data: { ...data, unsentWords: replyKept },
       icon: "/icon.png",
       actions: canReply ? [{ ...action, placeholder: reply }] : [],
     });
