@@ -137,17 +137,23 @@ afterAll(async () => {
   await once(server, "exit");
 });
 
-/** Leaves the phone signed in as `me`, with the app not running. */
-export async function setUpPhone() {
+/** Leaves the phone signed in as a new scene's `me`, with the app not running. */
+export async function enterScene(name) {
   Object.assign(network, { isUp: true, hosts: new Set() });
   AppState.currentState = "background";
-  server.send("next");
-  const [{ url, me, friend, group }] = await once(server, "message");
+  server.send(name);
+  const [scene] = await once(server, "message");
+  const { url, me } = scene;
   const { token, ...profile } = me;
   await saveServerUrl(url);
   await saveCredentials(url, token);
   sessionStore.setState({ serverUrl: url });
   await saveProfile(profile);
+  return scene;
+}
+
+export async function setUpPhone() {
+  const { url, me, friend, group } = await enterScene("friends");
   return {
     url,
     me: actAs(url, me),
