@@ -28,6 +28,12 @@ async function enterGroup(browser, person, url, group, permissions = []) {
   return page;
 }
 
+async function switchPushToTalk(page) {
+  await button(page, "Voice settings").click();
+  await page.getByRole("switch", { name: /Push to talk/ }).click();
+  await button(page, "Close").last().click();
+}
+
 test("acceptance 9, people on two nodes hear each other and not themselves, until they mute or leave", async ({
   browser,
 }) => {
@@ -54,6 +60,10 @@ test("acceptance 9, people on two nodes hear each other and not themselves, unti
       ),
       enterGroup(browser, people[2], cluster.nodes[1].url, group),
     ]);
+
+    // Ben's microphone takes the way that it does in Firefox and Safari.
+    await ben.addInitScript(() => delete window.MediaStreamTrackProcessor);
+    await ben.reload();
 
     await test.step("a first join is muted, and talking brings a hint", async () => {
       for (const page of [ana, ben, cy])
@@ -97,12 +107,15 @@ test("acceptance 9, people on two nodes hear each other and not themselves, unti
     });
 
     await test.step("push to talk is heard only while held", async () => {
-      await button(ben, "Voice settings").click();
-      await ben.getByRole("switch", { name: /Push to talk/ }).click();
-      await button(ben, "Close").last().click();
+      await switchPushToTalk(ben);
       await eventually(() => isSilent(ana)).toBe(true);
       await button(ben, "Hold to talk").focus();
       await ben.keyboard.down("Space");
+      await eventually(() => isSilent(ana)).toBe(false);
+      await button(ben, "Hold to talk").blur();
+      await eventually(() => isSilent(ana)).toBe(true);
+      await ben.keyboard.up("Space");
+      await switchPushToTalk(ben);
       await eventually(() => isSilent(ana)).toBe(false);
     });
 

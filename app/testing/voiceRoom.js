@@ -31,13 +31,16 @@ export const lastSent = (type) =>
   StandInSocket.current.sent.findLast((event) => event.type === type);
 
 /** Moves the hardware on by 20 ms frames, and resolves to the loudest sample played and the frames sent. */
-export async function run(frameCount, { microphone = SPEECH, friend } = {}) {
+export async function run(
+  frameCount,
+  { microphone = SPEECH, friend, friendSays = SPEECH } = {},
+) {
   const sent = [];
   let peak = 0;
   for (let done = 0; done < frameCount; done++) {
     const link = StandInSocket.current;
     if (microphone) phone.capture(microphone);
-    friend?.hear(SPEECH);
+    friend?.hear(friendSays);
     for (const bytes of link.sentBinary.splice(0))
       sent.push(...readFrames(Uint8Array.of(0, ...bytes)));
     link.deliver({ type: "voice.ack", sequence: sent.at(-1)?.sequence });

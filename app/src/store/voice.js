@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-/** Group id to `{ participants, people }`, for every occupied room of my groups. */
+/** Group id to `{ participants, people, isOutOfReach }`, for every occupied room of my groups. */
 export const roomsStore = createStore(() => ({}));
 
 /** Group id to its lit "Up for talking" lamps. */

@@ -1,10 +1,8 @@
 import { useStore } from "zustand";
 import { strings } from "@/locales";
+import { namesOf } from "@/services/voice/names";
 import { myId } from "@/store/session";
 import { lampsStore } from "@/store/voice";
-
-const nameOn = ({ person }) =>
-  person.id === myId() ? strings.voice.you : person.displayName;
 
 const isMine = ({ person }) => person.id === myId();
 
@@ -12,9 +10,7 @@ const isMine = ({ person }) => person.id === myId();
 export const useLampWords = (groupId) =>
   useStore(lampsStore, ({ [groupId]: lamps }) =>
     lamps
-      ? strings.voice.lampsLit(
-          [...lamps].sort((a, b) => isMine(b) - isMine(a)).map(nameOn),
-        )
+      ? strings.voice.lampsLit(namesOf(lamps.map(({ person }) => person)))
       : null,
   );
 

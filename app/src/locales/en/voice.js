@@ -3,10 +3,14 @@ const andOthers = ([first, second, ...rest]) => {
   return `${first} and ${rest.length > 0 ? `${rest.length + 1} others` : second}`;
 };
 
+const theyAre = (names) =>
+  `${andOthers(names)} ${names.length === 1 && names[0] !== "You" ? "is" : "are"}`;
+
 export default {
   room: "Voice room",
   inVoice: (count) => `${count} in voice`,
   names: andOthers,
+  speaking: (names) => `${theyAre(names)} speaking`,
   nobody: "Nobody is in yet",
   emptyTitle: "It's quiet in here",
   emptyHelp:
@@ -93,8 +97,7 @@ export default {
   lampHelp: "Lights a lamp on the card for 30 minutes. Nothing rings.",
   lampUntil: (time) =>
     `Lit until ${time}. You get a nudge if someone turns up.`,
-  lampsLit: (names) =>
-    `${andOthers(names)} ${names.length === 1 && names[0] !== "You" ? "is" : "are"} up for talking`,
+  lampsLit: (names) => `${theyAre(names)} up for talking`,
   nudge: (name, group, isInRoom) =>
     isInRoom
       ? `${name} is in the voice room of ${group}.`

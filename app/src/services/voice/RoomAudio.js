@@ -120,12 +120,13 @@ export class RoomAudio {
   }
 
   #hear(samples) {
-    const isDucked = this.device.echoes && this.playback.isSounding;
     this.microphone.noteSamples();
-    this.sender.hear(samples, isDucked ? DUCKED_GAIN : 1);
+    this.sender.hear(samples, this.playback.isEchoing ? DUCKED_GAIN : 1);
   }
 
+  /** With push to talk, talking unheard is what the person wants. */
   #noticeUnheard() {
+    if (voiceChoicesStore.getState().isPushToTalk) return;
     const { muted, deafened } = voiceStore.getState();
     if (muted || deafened) this.#hint("isTalkingUnheard");
   }

@@ -1,5 +1,5 @@
 import { strings } from "@/locales";
-import { lampsStore, roomsStore } from "@/store/voice";
+import { lampsStore, roomsStore, voiceStore } from "@/store/voice";
 import { getCards } from "../groups/cards";
 import { whileSignedIn } from "../lifecycle";
 import { navigationRef } from "../navigationRef";
@@ -7,7 +7,18 @@ import { socket } from "../socket/socket";
 import { showToast } from "../toast";
 import { clearLamps, refreshLamps, setLampsOf } from "./lamps";
 
-const forgetRooms = () => roomsStore.setState({}, true);
+const forgetRoom = ({ groupId }) =>
+  roomsStore.setState({ [groupId]: undefined });
+
+const outOfReach = ({ participants, people }) => ({
+  isOutOfReach: true,
+  people,
+  participants: participants.map((one) => ({
+    ...one,
+    speaking: false,
+    reconnecting: true,
+  })),
+});
 
 socket.on("voice.participants", ({ groupId, participants, people }) =>
   roomsStore.setState((rooms) => ({
@@ -33,16 +44,23 @@ socket.on("group.updated", catchUp);
 socket.on("members.updated", ({ groupId }) => {
   if (lampsStore.getState()[groupId]) catchUp();
 });
-socket.on("group.removed", ({ groupId }) =>
-  roomsStore.setState({ [groupId]: undefined }),
-);
+socket.on("group.removed", forgetRoom);
 
 // A new link is sent every occupied room, and none of those that have emptied meanwhile.
-socket.on("down", forgetRooms);
+// My own stays in view for as long as I am waiting to get back in.
+socket.on("down", () => {
+  const { groupId } = voiceStore.getState();
+  const mine = roomsStore.getState()[groupId];
+  roomsStore.setState(mine ? { [groupId]: outOfReach(mine) } : {}, true);
+});
+voiceStore.subscribe(({ groupId }, before) => {
+  const { isOutOfReach } = roomsStore.getState()[before.groupId] ?? {};
+  if (isOutOfReach && groupId !== before.groupId) forgetRoom(before);
+});
 
 whileSignedIn({
   stop() {
-    forgetRooms();
+    roomsStore.setState({}, true);
     clearLamps();
   },
 });

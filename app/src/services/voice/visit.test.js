@@ -2,7 +2,7 @@ import * as ExpoAudio from "expo-audio";
 import { phone } from "react-native-audio-api";
 import { StandInSocket } from "#app-testing/StandInSocket";
 import { enterRoom, lastSent, run, settle } from "#app-testing/voiceRoom";
-import { voiceChoicesStore, voiceStore } from "@/store/voice";
+import { roomsStore, voiceChoicesStore, voiceStore } from "@/store/voice";
 import { blocksQuery } from "../accounts/blocks";
 import { queryClient } from "../queryClient";
 import { showToast } from "../toast";
@@ -62,6 +62,15 @@ test("a denied microphone mutes, says so, and leaves the room audible", async ()
   expect((await run(20, { friend })).peak).toBeGreaterThan(0.25);
 });
 
+test("talking while muted brings a hint, except with push to talk", async () => {
+  await enterRoom({ isPushToTalk: true });
+  await run(30);
+  expect(voiceStore.getState().isTalkingUnheard).toBe(false);
+  voiceChoicesStore.setState({ isPushToTalk: false });
+  await run(30);
+  expect(voiceStore.getState().isTalkingUnheard).toBe(true);
+});
+
 test("a microphone that goes dead is rebuilt, and given up on aloud if that fails", async () => {
   await enterRoom();
   await run(65, { microphone: null });
@@ -113,6 +122,21 @@ test("a link that falls silent is replaced, and the seat is retaken with the sam
     isRejoin: true,
     muted: true,
   });
+});
+
+test("while the link is down my room keeps its faces, until I leave it", async () => {
+  const { world } = await enterRoom();
+  const room = () => roomsStore.getState()[world.card.id];
+  world.isReachable = false;
+  StandInSocket.current.drop();
+  await settle();
+  expect(room()).toMatchObject({
+    people: [world.friend, world.me],
+    participants: [{ reconnecting: true }, { reconnecting: true }],
+  });
+
+  leaveRoom();
+  expect(room()).toBeUndefined();
 });
 
 test("a stalled uplink shows as a poor connection until it recovers", async () => {

@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 import PermissionDialog from "@/components/features/media/PermissionDialog";
 import ActionButton from "@/components/ui/ActionButton";
 import RoundButton from "@/components/ui/RoundButton";
@@ -10,6 +11,8 @@ import { isSilenced, voiceStore } from "@/store/voice";
 const { voice } = strings;
 
 const dismissProblem = () => voiceStore.setState({ microphoneProblem: null });
+
+const stopTalking = () => holdTalk(false);
 
 const Toggle = ({ fill }) => {
   const muted = useVisit(isSilenced);
@@ -31,12 +34,16 @@ const Toggle = ({ fill }) => {
 
 const TalkKey = ({ hasWords }) => {
   const isHeld = useVisit(({ isTalkHeld }) => isTalkHeld);
+  // A key that goes away, or loses the focus, is never told of its release.
+  useEffect(() => stopTalking, []);
+
   const key = {
     icon: isHeld ? "mic" : "mic-outline",
     label: voice.holdToTalk,
     "aria-pressed": isHeld,
     onPressIn: () => holdTalk(true),
-    onPressOut: () => holdTalk(false),
+    onPressOut: stopTalking,
+    onBlur: stopTalking,
     // Taking the long press keeps a touch browser from opening its own menu instead.
     onLongPress() {},
     // A screen reader cannot hold, so its tap latches.

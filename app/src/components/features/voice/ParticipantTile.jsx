@@ -9,7 +9,7 @@ import { useStyles } from "@/context/theme";
 import { useIsBlocked } from "@/hooks/accounts/useBlocks";
 import { useParticipant } from "@/hooks/voice/useRoom";
 import { strings } from "@/locales";
-import { myId } from "@/store/session";
+import { nameOf } from "@/services/voice/names";
 import { paletteOf } from "@/theme/palettes";
 import { withOpacity } from "@/theme/placeColors";
 
@@ -30,7 +30,7 @@ const ParticipantTile = ({ groupId, person, width, height, onPress }) => {
     blocked: useIsBlocked(person.id),
   };
   const state = Object.keys(MARKS).find((name) => facts[name]);
-  const name = person.id === myId() ? strings.voice.you : person.displayName;
+  const name = nameOf(person);
   const { colorA, colorB } = paletteOf(person.id);
   const shortSide = Math.min(width, height);
   const isSmall = shortSide < 130;

@@ -5,7 +5,7 @@ import Label from "@/components/ui/Label";
 import Touchable from "@/components/ui/Touchable";
 import { useStyles } from "@/context/theme";
 import { useCard } from "@/hooks/groups/useCards";
-import { useRoomPeople, useSpeakingIds } from "@/hooks/voice/useRoom";
+import { useRoomPeople, useSpeakingWords } from "@/hooks/voice/useRoom";
 import { useVisitState } from "@/hooks/voice/useVisitState";
 import { strings } from "@/locales";
 import LeaveButton from "./LeaveButton";
@@ -17,19 +17,11 @@ const { voice } = strings;
 const Activity = ({ groupId }) => {
   const state = useVisitState();
   const people = useRoomPeople(groupId);
-  const speakingIds = useSpeakingIds(groupId);
-  const speakers = voice.names(
-    people
-      .filter(({ id }) => speakingIds.includes(id))
-      .map(({ displayName }) => displayName),
-  );
+  const speaking = useSpeakingWords(groupId);
 
   return (
     <Label size="tiny" tone={state ? "text" : "muted"} numberOfLines={1}>
-      {voice.states[state] ??
-        (speakers
-          ? `${speakers} ${voice.person.speaking}`
-          : voice.inVoice(people.length))}
+      {voice.states[state] ?? speaking ?? voice.inVoice(people.length)}
     </Label>
   );
 };

@@ -1,4 +1,5 @@
 import { AudioManager, phone } from "react-native-audio-api";
+import { tone } from "#app-testing/sound";
 import { enterRoom, lastSent, run, settle } from "#app-testing/voiceRoom";
 import { voiceStore } from "@/store/voice";
 import { chooseOutput, leaveRoom } from "../visit";
@@ -55,10 +56,10 @@ test("a video that takes the session for playback does not end the microphone", 
   expect(sent).toHaveLength(21);
 });
 
-test("on the loudspeaker the microphone is lowered while others speak, and on a headset it is not", async () => {
+test("on the loudspeaker the microphone is lowered while others speak, but not in their pauses or on a headset", async () => {
   const { friend } = await enterRoom();
   const levelWhile = async (options) =>
-    (await run(30, options)).sent.at(-1).level;
+    (await run(20, options)).sent.at(-1).level;
   await chooseOutput("speaker");
   expect(
     AudioManager.setAudioSessionOptions.mock.lastCall[0].iosOptions,
@@ -67,6 +68,7 @@ test("on the loudspeaker the microphone is lowered while others speak, and on a 
 
   const alone = await levelWhile({});
   expect(await levelWhile({ friend })).toBeLessThan(alone - 25);
+  expect(await levelWhile({ friend, friendSays: tone(0) })).toBe(alone);
 
   await changeRoute("Headphones", "Ana's headphones");
   expect(voiceStore.getState().routes.outputs[0].name).toBe("Ana's headphones");

@@ -14,21 +14,21 @@ function limit(sample) {
 /** Everything that is about to be played, summed along the playing clock. */
 export class Mix {
   /** The position after the last sound. */
-  end = 0;
+  #end = 0;
   #ring = new Float32Array(LENGTH);
 
   add(position, samples) {
     const end = position + samples.length;
-    for (let at = Math.max(this.end, end - LENGTH); at < end; at++)
+    for (let at = Math.max(this.#end, end - LENGTH); at < end; at++)
       this.#ring[at % LENGTH] = 0;
-    this.end = Math.max(this.end, end);
+    this.#end = Math.max(this.#end, end);
     for (let at = position; at < end; at++)
       this.#ring[at % LENGTH] += samples[at - position];
   }
 
   read(position, length) {
     const samples = new Float32Array(length);
-    const end = Math.min(this.end, position + length);
+    const end = Math.min(this.#end, position + length);
     for (let at = position; at < end; at++)
       samples[at - position] = limit(this.#ring[at % LENGTH]);
     return samples;

@@ -1,24 +1,28 @@
 import { readFrames } from "#protocol/voice/frame";
 import { Receiver } from "./Receiver";
-import { samplesIn } from "./samples";
+import { measureLevel, samplesIn } from "./samples";
 
 const CHIME_LEAD = samplesIn(20);
 
-/** Sound is still leaving the device, and crossing the room, this long after the mix has ended. */
+/** Sound is still leaving the device, and crossing the room, this long after its place in the mix. */
 const ECHO_LIFE = samplesIn(250);
+
+/** The hush after someone's last word is sent too, and is too faint to echo. */
+const FAINTEST_ECHOING_LEVEL = 77;
 
 /** What a device plays: everyone's voices and the chimes. */
 export class Playback {
   #receivers = new Map();
+  #echoEnd = 0;
 
   /** `volumeOf(slot)` is 0 for a slot that is not to be heard. `onLate` runs when a frame is lost. */
   constructor({ mix, device, volumeOf, onLate }) {
     Object.assign(this, { mix, device, volumeOf, onLate });
   }
 
-  get isSounding() {
-    const { end } = this.mix;
-    return end > 0 && this.device.position() < end + ECHO_LIFE;
+  /** Whether the microphone may be hearing what was played. */
+  get isEchoing() {
+    return this.device.position() < this.#echoEnd;
   }
 
   receive(bytes) {
@@ -43,6 +47,11 @@ export class Playback {
   #play(position, samples) {
     this.mix.add(position, samples);
     this.device.onMixed(position, samples.length);
+    if (this.device.echoes && measureLevel(samples) >= FAINTEST_ECHOING_LEVEL)
+      this.#echoEnd = Math.max(
+        this.#echoEnd,
+        position + samples.length + ECHO_LIFE,
+      );
   }
 
   /** Keeps the timing of only these slots. Whoever takes another comes with a clock of their own. */
