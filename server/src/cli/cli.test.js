@@ -43,9 +43,9 @@ describe("the command", { concurrency: true }, () => {
     assert.match(output, /^SIGNUP, in .* is not a setting/);
   });
 
-  test("reads settings from a file, and will not serve plain HTTP to others", async () => {
+  test("reads settings from a file saved on Windows, and will not serve plain HTTP to others", async () => {
     const file = join(temporaryFolder(), "settings.env");
-    writeFileSync(file, "  # PORT=80\n \nHOST=0.0.0.0\n# PORT=81");
+    writeFileSync(file, "  # PORT=80\r\n \r\nHOST=0.0.0.0\r\n# PORT=81");
     const { code, output } = await runCommand(
       { HOST: undefined },
       "serve",

@@ -21,8 +21,10 @@ function describeSettings() {
 /** What the environment already holds comes first. A mistyped name would leave a default in force unseen. */
 function loadSettings(path) {
   // Node 20 misreads what follows an indent, and a comment on an unfinished last line.
-  const text = readFileSync(path, "utf8").replace(/^\s+/gm, "");
-  const settings = parseEnv(`${text}\n`);
+  const lines = readFileSync(path, "utf8").split(/[\r\n]/);
+  const settings = parseEnv(
+    lines.map((line) => line.trim() && `${line.trim()}\n`).join(""),
+  );
   for (const [name, value] of Object.entries(settings)) {
     if (!Object.hasOwn(SETTINGS, name))
       throw new SetupError(
