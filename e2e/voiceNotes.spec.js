@@ -242,6 +242,8 @@ test("a recording that is cut short by the limit, a change of screen or a lost m
   await expect(page.getByText("kept as a draft")).toBeVisible();
   await page.goto(server.url + chatPath(group));
   await expect(draft).toBeVisible();
+  // Wherever the focus was, the first press counts.
+  await page.getByText("No messages yet").click();
   await button(page, "Send voice note").click();
   await expect
     .poll(async () => (await ada.history(group.channelId)).length)

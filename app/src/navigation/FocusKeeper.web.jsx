@@ -6,6 +6,7 @@ import { hasMouse } from "@/services/device/pointer";
 /** Brings the keyboard's focus into a screen that opens, and back to where it was in one that is returned to. */
 const FocusKeeper = ({ children }) => {
   const screen = useRef(null);
+  const start = useRef(null);
   const lastFocused = useRef(null);
 
   useFocusEffect(
@@ -15,7 +16,7 @@ const FocusKeeper = ({ children }) => {
       if (screen.current.contains(document.activeElement)) return;
       // On a touch screen, focus on a field would raise the keyboard.
       const canReturn = hasMouse && lastFocused.current?.isConnected;
-      (canReturn ? lastFocused : screen).current.focus({ preventScroll: true });
+      (canReturn ? lastFocused : start).current.focus({ preventScroll: true });
     }, []),
   );
 
@@ -25,14 +26,17 @@ const FocusKeeper = ({ children }) => {
   };
 
   return (
-    <View ref={screen} tabIndex={-1} onFocus={remember} style={styles.screen}>
+    <View ref={screen} onFocus={remember} style={styles.screen}>
+      {/* Not the screen itself: a press is cancelled when anything around it loses the focus. */}
+      <View ref={start} tabIndex={-1} style={styles.start} />
       {children}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, outlineStyle: "none", boxShadow: "none" },
+  screen: { flex: 1 },
+  start: { outlineStyle: "none", boxShadow: "none" },
 });
 
 export default FocusKeeper;
