@@ -1,6 +1,16 @@
 /** The system's Chromium, for tests, benchmarks and screenshots. */
 import { findProgram } from "../../scripts/lib/programs.js";
 
+/** Each new window would load these as two hidden pages, which cost as much as the app. */
+const ADDRESS_BAR_POPUPS =
+  "WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup";
+
+/** Chromium heeds only the last list of features, so ours repeats those of Playwright's that matter here. */
+const OUTSIDE_CALLS =
+  "AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch";
+const UNSTEADY_UNDER_CONTROL =
+  "AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,PaintHolding";
+
 export const BROWSER = {
   executablePath: findProgram("chromium"),
   args: [
@@ -8,6 +18,7 @@ export const BROWSER = {
     "--disable-component-update",
     "--disable-sync",
     "--disable-quic",
+    `--disable-features=${[ADDRESS_BAR_POPUPS, OUTSIDE_CALLS, UNSTEADY_UNDER_CONTROL]}`,
   ],
 };
 
