@@ -1,3 +1,20 @@
+/** Packages ship JSX, Flow or ES modules more often than not; these large ones do not. */
+const PLAIN_PACKAGES = [
+  "@babel",
+  "@testing-library",
+  "emojibase-data",
+  "fast-check",
+  "jest-runner",
+  "lodash",
+  "markdown-it",
+  "pretty-format",
+  "react",
+  "react-hook-form",
+  "react-test-renderer",
+  "ws",
+  "zod",
+];
+
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
@@ -19,10 +36,7 @@ const project = (platform) => {
       ...preset.transform,
       "\\.mjs$": preset.transform["\\.[jt]sx?$"],
     },
-    // Packages ship JSX, Flow or ES modules more often than not; these large ones do not.
-    transformIgnorePatterns: [
-      "/node_modules/(@babel|zod|react|react-test-renderer|emojibase-data)/",
-    ],
+    transformIgnorePatterns: [`/node_modules/(${PLAIN_PACKAGES.join("|")})/`],
   };
 };
 

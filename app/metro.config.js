@@ -1,8 +1,11 @@
+const { availableParallelism } = require("node:os");
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.join(__dirname, "../protocol"));
+// Metro would leave one of two cores idle.
+config.maxWorkers = Math.min(availableParallelism(), config.maxWorkers + 1);
 
 // zod re-exports its messages in some fifty languages, and the app shows only its own.
 config.resolver.resolveRequest = (context, name, platform) =>
