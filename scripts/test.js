@@ -3,7 +3,7 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { ensurePackages } from "./lib/packages.js";
 import { ensurePrograms } from "./lib/programs.js";
-import { EXPO_ENV, ROOT, run } from "./lib/run.js";
+import { EXPO_ENV, ROOT, run, runNodeTogether } from "./lib/run.js";
 import { ensureWebApp } from "./lib/webApp.js";
 
 const testsIn = (...folders) =>
@@ -13,19 +13,25 @@ const testsIn = (...folders) =>
       .map((name) => join(folder, name)),
   );
 
+const SHARES = 3;
+
 const runNodeTests = (files, env) =>
-  run(
-    process.execPath,
-    ["--test", "--test-reporter=spec", "--test-concurrency=3", ...files],
-    { env },
+  runNodeTogether(
+    Array.from({ length: SHARES }, (_, share) => [
+      "--test-reporter=spec",
+      "scripts/lib/runTestFiles.js",
+      ...files.toSorted().filter((_, index) => index % SHARES === share),
+    ]),
+    env,
   );
 
 const STAGES = {
-  lint() {
-    run("npx", ["eslint", "--max-warnings=0", "."]);
-    run("npx", ["prettier", "--check", "--log-level=warn", "."]);
-    run(process.execPath, ["scripts/docs.js", "--check"]);
-  },
+  lint: () =>
+    runNodeTogether([
+      ["node_modules/eslint/bin/eslint.js", "--max-warnings=0", "."],
+      ["node_modules/prettier/bin/prettier.cjs", "--check", "."],
+      ["scripts/docs.js", "--check"],
+    ]),
 
   server: () => runNodeTests(testsIn("protocol", "server")),
 
@@ -33,7 +39,7 @@ const STAGES = {
     const { startPostgres } = await import("../server/testing/postgres.js");
     const { startRedis } = await import("../server/testing/redis.js");
     const [postgres, redis] = [await startPostgres(), await startRedis()];
-    runNodeTests(testsIn("server"), {
+    await runNodeTests(testsIn("server"), {
       TEST_POSTGRES_URL: postgres.url,
       TEST_REDIS_URL: redis.url,
     });
@@ -50,7 +56,7 @@ const STAGES = {
 
   async builds() {
     await ensureWebApp();
-    runNodeTests(testsIn("e2e/builds"), EXPO_ENV);
+    await runNodeTests(testsIn("e2e/builds"), EXPO_ENV);
   },
 };
 
