@@ -85,6 +85,19 @@ test("read to 20 of 300 with slow images, a chat opens at its divider, which sta
   await expect(button(page, /^Jump to the latest/)).toBeHidden();
 });
 
+test("a chat that opens at its very first message marks only what is in view as read", async ({
+  open,
+  server,
+}) => {
+  const [ada, ben] = await server.people("Ada", "Ben");
+  const group = await ada.makeGroup([ben]);
+  await postAll(server, ada, group.channelId, numbered(40));
+  const page = await open(ben, chatPath(group));
+  const readPosition = async () => (await channelOf(ben, group)).readPosition;
+  await expect.poll(readPosition).toBeGreaterThan(0);
+  await expect(messageOn(page, `n${await readPosition()}`)).toBeInViewport();
+});
+
 test("a quote leads to its original however old, and the chat pages both ways without a jump", async ({
   open,
   server,

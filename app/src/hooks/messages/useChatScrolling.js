@@ -40,9 +40,11 @@ export function useChatScrolling({
     return () => clearTimeout(timer);
   }, []);
 
-  // A chat that opens a little short of its end has messages out of view, so it is not there yet.
-  const isAtEnd = (distances) =>
-    distances?.below < (wasLeftAtEnd.current ? END_ZONE : ARRIVAL_ZONE);
+  // A chat that opens a little short of its end is not there yet, though it passes the end while settling.
+  function isAtEnd(distances) {
+    const hasArrived = isSettled ? wasLeftAtEnd.current : startsAtEnd;
+    return distances?.below < (hasArrived ? END_ZONE : ARRIVAL_ZONE);
+  }
 
   function checkEdges() {
     const distances = isSettled && distancesOf(listRef.current);

@@ -4,6 +4,8 @@ import Label from "@/components/ui/Label";
 import Spinner from "@/components/ui/Spinner";
 import { strings } from "@/locales";
 
+export const EDGE_HEIGHT = 70;
+
 /** An end of the list: a page on its way, a retry, or `words`. Its height is fixed, so that a change moves nothing. */
 const ListEdge = ({ paging: { hasMore, isError, load }, words }) => (
   <View style={styles.edge}>
@@ -24,7 +26,7 @@ const ListEdge = ({ paging: { hasMore, isError, load }, words }) => (
 );
 
 const styles = StyleSheet.create({
-  edge: { height: 50, alignItems: "center", justifyContent: "center" },
+  edge: { height: EDGE_HEIGHT, alignItems: "center", justifyContent: "center" },
 });
 
 export default ListEdge;

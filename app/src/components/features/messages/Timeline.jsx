@@ -7,13 +7,16 @@ import { useChatScrolling } from "@/hooks/messages/useChatScrolling";
 import { usePaging } from "@/hooks/messages/usePaging";
 import { strings } from "@/locales";
 import { isUnread } from "@/services/messages/unread";
-import ListEdge from "./ListEdge";
+import ListEdge, { EDGE_HEIGHT } from "./ListEdge";
 import MessageRow from "./MessageRow";
 
 const LONGEST_PAUSE_IN_RUN = 10 * MINUTE;
 
-/** Room above the row that the list opens at, for the message before it. */
-const LEAD_IN = 70;
+/**
+ * Room above the row that the list opens at, for the message before it. The list misjudges its place until
+ * it has scrolled, so even the first row must need a little.
+ */
+const LEAD_IN = EDGE_HEIGHT - 2;
 
 const dayOf = (message) =>
   message && new Date(message.createdAt).toDateString();
