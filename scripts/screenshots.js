@@ -54,6 +54,7 @@ await capture("4 here");
 await button(page, /^Lake trip/).tap();
 await capture("general");
 await button(page, /^general/).tap();
+await button(page, /^Jump to the latest/).tap();
 await capture("save me a seat");
 await button(page, "Back").tap();
 await button(page, "Join voice room").tap();

@@ -6,8 +6,8 @@ const DAY_AND_TIME = new Intl.DateTimeFormat(undefined, {
   minute: "2-digit",
 });
 
-/** Kept on one line. */
-export const formatDate = (time) =>
-  DAY_ONLY.format(new Date(time)).replace(/ /g, "\u00a0");
+const onOneLine = (format) => (time) =>
+  format.format(new Date(time)).replace(/ /g, "\u00a0");
 
-export const formatDateTime = (time) => DAY_AND_TIME.format(new Date(time));
+export const formatDate = onOneLine(DAY_ONLY);
+export const formatDateTime = onOneLine(DAY_AND_TIME);

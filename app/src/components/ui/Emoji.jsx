@@ -1,4 +1,5 @@
 import { Text } from "react-native";
+import { emojiFont } from "@/theme/emojiFont";
 
 /** An emoji used as a picture, so it keeps its size when text is made larger. */
 const Emoji = ({ size, children }) => (
@@ -6,7 +7,7 @@ const Emoji = ({ size, children }) => (
     aria-hidden
     allowFontScaling={false}
     selectable={false}
-    style={{ fontSize: size, lineHeight: size * 1.25 }}
+    style={[emojiFont, { fontSize: size, lineHeight: size * 1.25 }]}
   >
     {children}
   </Text>

@@ -1,0 +1,2 @@
+/** A phone draws every emoji in colour by itself. */
+export const emojiFont = {};
