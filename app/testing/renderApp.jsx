@@ -1,5 +1,6 @@
 /** The whole app, as on a phone, against the stand-in server. */
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import * as ReactNative from "react-native";
 import App from "@/App";
 import { saveServerUrl } from "@/services/accounts/serverAddress";
 import { clearDevice } from "@/services/accounts/session";
@@ -7,6 +8,11 @@ import { api } from "@/services/api";
 import { sessionStore } from "@/store/session";
 import { StandInSocket } from "./StandInSocket";
 import { createWorld, SERVER_URL } from "./world";
+
+// React Native loads these on first use, and compiling them mid-test would run out the app's own timers.
+for (const part of ["Animated", "Modal", "ScrollView", "TextInput"])
+  void ReactNative[part];
+ReactNative.findNodeHandle(null);
 
 afterEach(async () => {
   await act(clearDevice);
