@@ -1,4 +1,4 @@
-import { execFile, spawnSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
@@ -17,21 +17,4 @@ export function run(command, args, { cwd = ROOT, env } = {}) {
   });
   if (error) throw error;
   if (status !== 0) process.exit(status ?? 1);
-}
-
-/** Runs Node once with each list of arguments, side by side, and shows each one's output when it ends. */
-export async function runNodeTogether(argumentLists, env) {
-  const options = {
-    cwd: ROOT,
-    env: { ...process.env, ...env },
-    maxBuffer: Infinity,
-  };
-  const runOne = (args) =>
-    new Promise((resolve) =>
-      execFile(process.execPath, args, options, (error, ...output) =>
-        process.stdout.write(output.join(""), () => resolve(error)),
-      ),
-    );
-  const errors = await Promise.all(argumentLists.map(runOne));
-  if (errors.some(Boolean)) process.exit(1);
 }
