@@ -1,7 +1,9 @@
 /** The whole app, as on a phone, against the stand-in server. */
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import * as ReactNative from "react-native";
+import { MINUTE } from "#protocol/limits";
 import App from "@/App";
+import { preloadAll } from "@/components/ui/onDemand";
 import { saveServerUrl } from "@/services/accounts/serverAddress";
 import { clearDevice } from "@/services/accounts/session";
 import { api } from "@/services/api";
@@ -9,10 +11,13 @@ import { sessionStore } from "@/store/session";
 import { StandInSocket } from "./StandInSocket";
 import { createWorld, SERVER_URL } from "./world";
 
-// React Native loads these on first use, and compiling them mid-test would run out the app's own timers.
-for (const part of ["Animated", "Modal", "ScrollView", "TextInput"])
-  void ReactNative[part];
-ReactNative.findNodeHandle(null);
+// Screens and parts of React Native load on first use, and compiling them mid-test would run out its timers.
+beforeAll(() => {
+  for (const part of ["Animated", "Modal", "ScrollView", "TextInput"])
+    void ReactNative[part];
+  ReactNative.findNodeHandle(null);
+  return preloadAll();
+}, 10 * MINUTE);
 
 afterEach(async () => {
   await act(clearDevice);

@@ -3,7 +3,7 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { configure } from "@testing-library/react-native";
 
-// Generous, since only a failure waits for it, and a cold run compiles each screen as it opens.
+// Generous, since only a failure waits for it.
 configure({ asyncUtilTimeout: 90_000 });
 
 for (const name of readdirSync(join(__dirname, "fakes")))

@@ -26,6 +26,7 @@ it("draws one row for a new message, and none for a keystroke, typing or a tick"
   world.store(world.friend, { text: "two" });
   await renderChat(world);
   await screen.findByText("two");
+  await screen.findByText("one");
   const channelId = world.channel.id;
   mockDrawn.length = 0;
 
