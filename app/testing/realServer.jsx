@@ -13,7 +13,6 @@ import { saveCredentials } from "@/services/accounts/credentials";
 import { saveServerUrl } from "@/services/accounts/serverAddress";
 import { saveProfile } from "@/services/accountStorage";
 import { api } from "@/services/api";
-import { queryClient } from "@/services/queryClient";
 import { socket } from "@/services/socket/socket";
 import { sessionStore } from "@/store/session";
 
@@ -121,9 +120,6 @@ let server;
 beforeAll(async () => {
   server = fork(join(__dirname, "serverProcess.mjs"), { execArgv: [] });
   await once(server, "message");
-  // The cache's five-minute timers would keep jest from ending.
-  for (const defaults of Object.values(queryClient.getDefaultOptions()))
-    defaults.gcTime = Infinity;
   globalThis.WebSocket = PhoneSocket;
   api.defaults.adapter = adapter;
   AppState.addEventListener.mockImplementation((type, listener) => {

@@ -7,9 +7,14 @@ import { preloadAll } from "@/components/ui/onDemand";
 import { saveServerUrl } from "@/services/accounts/serverAddress";
 import { clearDevice } from "@/services/accounts/session";
 import { api } from "@/services/api";
+import { queryClient } from "@/services/queryClient";
 import { sessionStore } from "@/store/session";
 import { StandInSocket } from "./StandInSocket";
 import { createWorld, SERVER_URL } from "./world";
+
+// The cache's five-minute timers would keep jest from ending.
+for (const defaults of Object.values(queryClient.getDefaultOptions()))
+  defaults.gcTime = Infinity;
 
 // Screens and parts of React Native load on first use, and compiling them mid-test would run out its timers.
 beforeAll(() => {
