@@ -12,6 +12,13 @@ export const MAX_MEMBERS_FOR_READ_TICK = 50;
 export const TYPING_REPEAT = 3 * SECOND;
 export const TYPING_LIFE = 5 * SECOND;
 
+/** A device gathers its delivery receipts for this long. */
+export const RECEIPT_DELAY = SECOND;
+
+/** A further wait, of up to a millisecond a member, so that a large group does not answer in one instant. */
+export const receiptScatter = (memberCount) =>
+  Math.random() * Math.min(memberCount, 5 * SECOND);
+
 export const SHORTCODE = "[a-z0-9_]{2,32}";
 
 /** What a reply shows of its original. */

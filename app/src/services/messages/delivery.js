@@ -1,5 +1,5 @@
 /** Tells the server what this device has stored, a second's worth at a time. */
-import { SECOND } from "#protocol/limits";
+import { RECEIPT_DELAY, receiptScatter } from "#protocol/messages";
 import { myId } from "@/store/session";
 import { getCards } from "../groups/cards";
 import { whileSignedIn } from "../lifecycle";
@@ -11,6 +11,8 @@ import { getHistory, historyQuery } from "./history";
 /** The rest wait until they are opened, so that coming online stays light. */
 const MAX_CHANNELS_FETCHED = 20;
 
+/** By channel id, the timer after which it joins those waiting. */
+const scattered = new Map();
 const waiting = new Set();
 const confirmed = new Map();
 let timer = null;
@@ -33,9 +35,19 @@ async function confirmWaiting() {
   }
 }
 
-export function confirmDelivery(channelId) {
+function joinWaiting(channelId) {
+  scattered.delete(channelId);
   waiting.add(channelId);
-  timer ??= setTimeout(confirmWaiting, SECOND);
+  timer ??= setTimeout(confirmWaiting, RECEIPT_DELAY);
+}
+
+export function confirmDelivery(channelId) {
+  if (waiting.has(channelId) || scattered.has(channelId)) return;
+  const card = getCards().find(({ channels }) =>
+    channels.some(({ id }) => id === channelId),
+  );
+  const wait = receiptScatter(card?.memberCount ?? 0);
+  scattered.set(channelId, setTimeout(joinWaiting, wait, channelId));
 }
 
 /** Brings what was sent while this device was away, so that it is delivered and can be read offline. */
@@ -55,8 +67,9 @@ socket.on("down", () => confirmed.clear());
 
 whileSignedIn({
   stop() {
-    clearTimeout(timer);
+    for (const running of [timer, ...scattered.values()]) clearTimeout(running);
     timer = null;
+    scattered.clear();
     waiting.clear();
   },
 });
