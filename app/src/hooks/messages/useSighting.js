@@ -9,15 +9,18 @@ const GLANCE = 300;
 /** A row is seen once half of it shows, or this much of a tall one: a date, a name and a first line. */
 const LEGIBLE_HEIGHT = 100;
 
+/** The list only guesses its place until it has heard a scroll event, and a browser can be asked. */
+const offsetOf = (list) =>
+  list.getScrollableNode()?.scrollTop ?? list.getAbsoluteLastScrollOffset();
+
 function lastSeenIndex(list) {
-  const { endIndex } = list.computeVisibleIndices();
-  const row = list.getLayout(endIndex);
-  if (!row) return endIndex;
-  const foot = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
-  const shown = foot - list.getFirstItemOffset() - row.y;
-  return shown < Math.min(row.height / 2, LEGIBLE_HEIGHT)
-    ? endIndex - 1
-    : endIndex;
+  const foot =
+    offsetOf(list) + list.getWindowSize().height - list.getFirstItemOffset();
+  const isUnseen = (row) =>
+    row && foot - row.y < Math.min(row.height / 2, LEGIBLE_HEIGHT);
+  let index = list.computeVisibleIndices().endIndex;
+  while (isUnseen(list.getLayout(index))) index--;
+  return index;
 }
 
 /**
