@@ -5,7 +5,7 @@ import { newId } from "../ids.js";
 import { createRedisLeases } from "./redisLeases.js";
 import { openRedisLink } from "./redisLink.js";
 
-/** Where a node says that some of its events never left. */
+/** Where a node says that some events never left it, or never reached it. */
 const BREAK_TOPIC = "bus:break";
 
 /** A command fails when its link is down, and the break that follows makes up for it. */
@@ -60,9 +60,12 @@ export async function openRedisBus({ config, clock, log }) {
       log.error({ err: error }, "could not handle an event from the bus");
     }
   });
-  incoming.link.on("ready", () =>
-    Promise.all(Array.from(subscriptions.keys(), listenTo)).then(reportBreak),
-  );
+  incoming.link.on("ready", async () => {
+    await Promise.all(Array.from(subscriptions.keys(), listenTo));
+    reportBreak();
+    // What the others asked of this node meanwhile went unheard, so they must ask again.
+    send(BREAK_TOPIC);
+  });
   outgoing.link.on("ready", () => send(BREAK_TOPIC));
   await subscribe(BREAK_TOPIC, reportBreak);
 
