@@ -126,16 +126,22 @@ describe("between nodes", () => {
     assert.equal(await from.countOthers("a"), 1);
   });
 
-  test("a node that could not publish tells the nodes that never lost their link", async (t) => {
-    const [, to] = await openPair(t);
-    const breaks = countBreaks(to);
-    const operator = new Redis(redis.url);
-    t.after(() => operator.disconnect());
+  for (const [ability, type] of Object.entries({
+    publish: "normal",
+    listen: "pubsub",
+  }))
+    test(`a node that could not ${ability} tells the nodes that never lost their link`, async (t) => {
+      const [, to] = await openPair(t);
+      const breaks = countBreaks(to);
+      const operator = new Redis(redis.url);
+      t.after(() => operator.disconnect());
 
-    const [, oldestLinkId] = /id=(\d+)/.exec(await operator.client("LIST"));
-    await operator.client("KILL", "ID", oldestLinkId);
-    await until(() => breaks.count > 0, "the break");
-  });
+      const [, oldestLinkId] = /id=(\d+)/.exec(
+        await operator.client("LIST", "TYPE", type),
+      );
+      await operator.client("KILL", "ID", oldestLinkId);
+      await until(() => breaks.count > 0, "the break");
+    });
 
   test("installations with their own Redis database or prefix do not hear each other", async (t) => {
     const [from, to] = await openPair(t);
