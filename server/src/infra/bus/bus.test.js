@@ -130,9 +130,8 @@ describe("between nodes", () => {
     publish: "normal",
     listen: "pubsub",
   }))
-    test(`a node that could not ${ability} tells the nodes that never lost their link`, async (t) => {
-      const [, to] = await openPair(t);
-      const breaks = countBreaks(to);
+    test(`a node that could not ${ability} has every node catch up, itself too`, async (t) => {
+      const breaks = (await openPair(t)).map(countBreaks);
       const operator = new Redis(redis.url);
       t.after(() => operator.disconnect());
 
@@ -140,7 +139,7 @@ describe("between nodes", () => {
         await operator.client("LIST", "TYPE", type),
       );
       await operator.client("KILL", "ID", oldestLinkId);
-      await until(() => breaks.count > 0, "the break");
+      await until(() => breaks.every(({ count }) => count > 0), "the break");
     });
 
   test("installations with their own Redis database or prefix do not hear each other", async (t) => {

@@ -5,7 +5,7 @@ import { newId } from "../ids.js";
 import { createRedisLeases } from "./redisLeases.js";
 import { openRedisLink } from "./redisLink.js";
 
-/** Where a node says that some events never left it, or never reached it. */
+/** Tells every node, the sender too, that a link is back: until the last one is, a question or its answer can be lost. */
 const BREAK_TOPIC = "bus:break";
 
 /** A command fails when its link is down, and the break that follows makes up for it. */
@@ -25,10 +25,14 @@ export async function openRedisBus({ config, clock, log }) {
   const subscriptions = new Map();
   const breakListeners = [];
 
-  const send = (topic, payload) =>
+  function publish(topic, payload) {
+    // Sent first, so that whatever a listener publishes in answer follows it everywhere.
     outgoing.link
       .publish(prefix + topic, serialize([nodeId, payload]))
       .catch(leaveToBreak);
+    topics.emit(topic, payload);
+  }
+
   const listenTo = (topic) =>
     incoming.link.subscribe(prefix + topic).catch(leaveToBreak);
 
@@ -62,23 +66,16 @@ export async function openRedisBus({ config, clock, log }) {
   });
   incoming.link.on("ready", async () => {
     await Promise.all(Array.from(subscriptions.keys(), listenTo));
-    reportBreak();
-    // What the others asked of this node meanwhile went unheard, so they must ask again.
-    send(BREAK_TOPIC);
+    publish(BREAK_TOPIC);
   });
-  outgoing.link.on("ready", () => send(BREAK_TOPIC));
+  outgoing.link.on("ready", () => publish(BREAK_TOPIC));
   await subscribe(BREAK_TOPIC, reportBreak);
 
   return {
     nodeId,
     leases: createRedisLeases({ link: outgoing.link, prefix, nodeId, clock }),
     subscribe,
-
-    publish(topic, payload) {
-      // Sent first, so that whatever a listener publishes in answer follows it everywhere.
-      send(topic, payload);
-      topics.emit(topic, payload);
-    },
+    publish,
 
     countOthers: (topic) =>
       outgoing.link.pubsub("NUMSUB", prefix + topic).then(
