@@ -2,11 +2,17 @@ import { useEffect, useState } from "react";
 import { strings } from "@/locales";
 import Pending from "./Pending";
 
+/** Between two loads, so that a touch waits for one screen's code and not for all of it. */
+const PRELOAD_PAUSE = 30;
+
 const loaders = [];
 
 /** Fetches all the rest once the app is up, so that it opens at once later, and offline. */
 export async function preloadAll() {
-  for (const load of loaders) await load().catch(() => {});
+  for (const load of loaders) {
+    await load().catch(() => {});
+    await new Promise((resolve) => setTimeout(resolve, PRELOAD_PAUSE));
+  }
 }
 
 /**

@@ -12,7 +12,6 @@ export default {
     unread ? `Notifications, ${unread} unread` : "Notifications",
   unread: "Unread",
   markAllRead: "Mark all as read",
-  showOlder: "Show older",
   emptyTitle: "Nothing yet",
   emptyHelp: "Mentions of you, and news of your groups and roles, appear here.",
   headlines: {
