@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 const BAND = 200;
@@ -12,13 +12,15 @@ const MARGIN = 3 * BAND;
 export function useDrawnBands() {
   const { height } = useWindowDimensions();
   const [stops, setStops] = useState([0]);
+  // The first frame holds only what is in view.
+  const margin = useDeferredValue(MARGIN, 0);
 
   const noteOffset = useCallback((offset) => {
     const stop = Math.round(offset / BAND) * BAND;
     setStops((all) => (all.includes(stop) ? all : [...all, stop]));
   }, []);
   const isDrawnAt = (y) =>
-    stops.some((stop) => y > stop - MARGIN && y < stop + height + MARGIN);
+    stops.some((stop) => y > stop - margin && y < stop + height + margin);
 
   return { isDrawnAt, noteOffset };
 }

@@ -27,7 +27,8 @@ function flushAll() {
 
 export class Connection {
   socket = null;
-  #frames = [];
+  /** Null when nothing waits: the first push onto an empty array would reserve room for seventeen. */
+  #frames = null;
 
   constructor({ session, stream, allowance, now }) {
     this.sessionId = session.id;
@@ -49,15 +50,15 @@ export class Connection {
 
   /** Takes the result of `textFrame` or `binaryFrame`, which many connections can share. */
   write(frame) {
-    if (this.#frames.push(frame) === 1 && unflushed.push(this) === 1)
-      process.nextTick(flushAll);
+    if (this.#frames) return void this.#frames.push(frame);
+    this.#frames = [frame];
+    if (unflushed.push(this) === 1) process.nextTick(flushAll);
   }
 
   flush() {
     const frames = this.#frames;
-    this.#frames = [];
-    if (frames.length === 0 || this.socket?.readyState !== WebSocket.OPEN)
-      return;
+    this.#frames = null;
+    if (!frames || this.socket?.readyState !== WebSocket.OPEN) return;
     if (this.backlog > MAX_BACKLOG_BYTES) this.drop();
     else
       this.stream.write(
