@@ -40,6 +40,26 @@ test("a migration that fails takes those before it back with it", async (t) => {
   assert.deepEqual(await describe(), before);
 });
 
+test("a migration reads a table as it stands after a change of columns", async (t) => {
+  const { db } = await openEmpty(t);
+  const seen = [];
+  async function up(tx) {
+    const read = () => tx.selectFrom("jobRuns").selectAll().execute();
+    await tx.insertInto("jobRuns").values({ name: "a", period: 1 }).execute();
+    seen.push(await read());
+    await tx.schema
+      .alterTable("jobRuns")
+      .renameColumn("period", "turn")
+      .execute();
+    seen.push(await read());
+  }
+  await migrate(db, { ...migrations, "999-renaming": { up } });
+  assert.deepEqual(seen.flat(), [
+    { name: "a", period: 1 },
+    { name: "a", turn: 1 },
+  ]);
+});
+
 test("data from a newer release is refused untouched", async (t) => {
   const { settings, db, describe } = await openEmpty(t);
   await migrate(db, { ...migrations, "999-future": addingTable("future") });

@@ -5,22 +5,26 @@ const READERS = { boolean: Boolean, json: JSON.parse };
 
 function prepare(database, sql) {
   const statement = database.prepare(sql);
-  const conversions = (statement.reader ? statement.columns() : [])
-    .map(({ name, type }) => ({ name, convert: READERS[type?.toLowerCase()] }))
-    .filter(({ convert }) => convert);
-  return { statement, conversions };
-}
+  if (!statement.reader) return { statement };
+  const columns = statement
+    .columns()
+    .map(({ name, type }) => ({ name, read: READERS[type?.toLowerCase()] }));
 
-function convertRow(row, conversions) {
-  for (const { name, convert } of conversions)
-    if (row[name] !== null) row[name] = convert(row[name]);
-  return row;
+  function toRow(values) {
+    const row = {};
+    columns.forEach(({ name, read }, at) => {
+      row[name] = read && values[at] !== null ? read(values[at]) : values[at];
+    });
+    return row;
+  }
+  // Rows cross from the addon as arrays, which it makes much faster than objects.
+  return { statement: statement.raw(), toRow };
 }
 
 /** For results too large to hold. */
 export function* iterateRows(database, sql) {
-  const { statement, conversions } = prepare(database, sql);
-  for (const row of statement.iterate()) yield convertRow(row, conversions);
+  const { statement, toRow } = prepare(database, sql);
+  for (const values of statement.iterate()) yield toRow(values);
 }
 
 export function createStatementRunner(database) {
@@ -30,7 +34,9 @@ export function createStatementRunner(database) {
   });
 
   return (sql, parameters) => {
-    const { statement, conversions } = prepared.memo(sql);
+    // A cached statement knows its columns by their order, which a migration may change.
+    if (/^(alter|drop) /i.test(sql)) prepared.clear();
+    const { statement, toRow } = prepared.memo(sql);
     const values = parameters.map((value) =>
       typeof value === "boolean" ? Number(value) : value,
     );
@@ -40,8 +46,6 @@ export function createStatementRunner(database) {
         numAffectedRows: BigInt(statement.run(values).changes),
       };
 
-    const rows = statement.all(values);
-    for (const row of rows) convertRow(row, conversions);
-    return { rows };
+    return { rows: statement.all(values).map(toRow) };
   };
 }
