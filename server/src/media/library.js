@@ -14,9 +14,8 @@ export function createLibrary({ db, files, access, accounts }) {
   const shownTo = {
     upload: (userId, { ownerId }) => userId === ownerId,
     attachment: async (userId, { channelId, messageId }) =>
-      channelId &&
-      ((await access.ofChannel(channelId)).shows(userId, channelId) ||
-        isEvidence(userId, messageId)),
+      (await access.ofChannel(channelId)).shows(userId, channelId) ||
+      isEvidence(userId, messageId),
     emoji: async (userId, { groupId }) =>
       groupId && (await access.ofGroup(groupId)).shows(userId),
     // A face also shows beside old messages and in the moderator's reports, where no group is shared.

@@ -77,7 +77,8 @@ export const listRecentGifs = (db, channelIds, limit) =>
     .where("channelId", "in", channelIds)
     .where("role", "=", "attachment")
     .where("type", "=", "gif")
-    .where("state", "=", "ready")
+    // Asked for "ready", SQLite would walk that state's index, which holds nearly every file.
+    .where("state", "not in", ["processing", "failed"])
     .orderBy("attachedAt", "desc")
     .limit(limit)
     .execute();
@@ -95,7 +96,6 @@ export const isAbandoned = (uploadedBefore) => (eb) =>
   eb.or([
     eb("role", "=", "discarded"),
     eb("role", "=", "upload").and("createdAt", "<", uploadedBefore),
-    eb("role", "=", "attachment").and("channelId", "is", null),
     eb("role", "=", "emoji").and("groupId", "is", null),
   ]);
 

@@ -1,13 +1,13 @@
 /** Work on more messages than one query should touch, in steps that let everything else go on between them. */
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { MINUTE } from "#protocol/limits";
+import { MINUTE, SECOND } from "#protocol/limits";
 
 const ROWS_PER_STEP = 1000;
-/** Keeps a run to a few seconds, since a stopping server waits for it. */
-const STEPS_PER_RUN = 200;
+/** A stopping server waits for a run to end. */
+const LONGEST_RUN = 5 * SECOND;
 
 /** Resolves to whether there was anything to do. */
-async function sweepSome(db) {
+async function sweepSome({ db, media }) {
   const channel = await db
     .selectFrom("deletedChannels")
     .select("id")
@@ -20,6 +20,7 @@ async function sweepSome(db) {
     .where("channelId", "=", channel.id)
     .orderBy("position")
     .limit(ROWS_PER_STEP);
+  await media.removeOf((await some.execute()).map(({ id }) => id));
   const { numDeletedRows } = await db
     .deleteFrom("messages")
     .where("id", "in", some)
@@ -32,10 +33,10 @@ async function sweepSome(db) {
   return true;
 }
 
-export const startSweeping = ({ db, jobs }) =>
+export const startSweeping = ({ clock, jobs, ...parts }) =>
   jobs.everyOnOneNode(MINUTE, async function sweepDeletedChannels() {
-    for (let step = 0; step < STEPS_PER_RUN; step++)
-      if (!(await sweepSome(db))) return;
+    const deadline = clock.now() + LONGEST_RUN;
+    while (await sweepSome(parts)) if (clock.now() > deadline) return;
   });
 
 /** Yields lists of a person's messages. It walks them all, since an index by author would slow every send. */

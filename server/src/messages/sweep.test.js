@@ -39,11 +39,10 @@ describe("a history too long for one query", () => {
 
     const rowsOf = (table) =>
       server.parts.db.selectFrom(table).select("id").execute();
-    server.clock.advance(MINUTE);
-    await until(
-      async () => (await rowsOf("deletedChannels")).length === 0,
-      "the sweep",
-    );
+    await until(async () => {
+      server.clock.advance(MINUTE);
+      return (await rowsOf("deletedChannels")).length === 0;
+    }, "the sweep");
     assert.deepEqual(await rowsOf("messages"), [{ id: kept.id }]);
   });
 });

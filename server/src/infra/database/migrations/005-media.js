@@ -1,8 +1,8 @@
 import { defaultsTo, primary, required } from "../columns.js";
 
-/** The row outlives its place, so that the sweep can find the files to remove. */
-const placedIn = (table) => (column) =>
-  column.references(`${table}.id`).onDelete("set null");
+/** A custom emoji's row outlives its group, so that the sweep can find the files to remove. */
+const outlivesGroup = (column) =>
+  column.references("groups.id").onDelete("set null");
 
 const INDEXES = {
   mediaByOwner: ["ownerId", "sizeBytes"],
@@ -23,8 +23,9 @@ export async function up({ schema }) {
     // One of upload, attachment, avatar, emoji and discarded.
     .addColumn("role", "text", required)
     .addColumn("messageId", "text")
-    .addColumn("channelId", "text", placedIn("channels"))
-    .addColumn("groupId", "text", placedIn("groups"))
+    // Not a foreign key: a deleted channel's files are swept away with its messages.
+    .addColumn("channelId", "text")
+    .addColumn("groupId", "text", outlivesGroup)
     .addColumn("attachedAt", "bigint")
     .addColumn("albumIndex", "integer")
     .addColumn("type", "text", required)
