@@ -127,7 +127,7 @@ jest.mock("expo-sharing", () => {
   const payloads = [];
   return {
     payloads,
-    shareAsync: jest.fn(),
+    shareAsync: jest.fn(async () => {}),
     getSharedPayloads: () => [...payloads],
     clearSharedPayloads() {
       const { disk } = require("expo-file-system");

@@ -52,6 +52,7 @@ export default {
     full: `A message holds up to ${MAX_ATTACHMENTS} attachments. Send these first.`,
     tooManyPixels: `Photos can have up to ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
     savedInstead: `That video is over ${megabytes(MAX_BYTES.video)}, so it was saved to this device. Trim it there, then send it.`,
+    offeredInstead: `That video is over ${megabytes(MAX_BYTES.video)}, and could not be saved to your photos. Keep it in another app, trim it, then send it.`,
     tooLarge: (type, bytes) =>
       `That file is ${megabytes(bytes)}. The limit for ${MANY[type]} is ${megabytes(MAX_BYTES[type])}.`,
   },

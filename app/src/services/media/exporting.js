@@ -26,11 +26,18 @@ export async function shareAttachment(item) {
 }
 
 /** Into the phone's gallery. */
-export async function saveFile(uri) {
+async function saveFile(uri) {
   const { granted } = await requestPermissionsAsync(WRITE_ONLY, []);
   if (!granted) throw new Error(strings.media.viewer.mayNotSave);
   await Asset.create(uri);
 }
+
+/** For a file that is nowhere else. Resolves to whether the gallery took it; if not, the share sheet offers it. */
+export const rescueFile = (uri) =>
+  saveFile(uri).then(
+    () => true,
+    () => shareAsync(uri).then(() => false),
+  );
 
 /** Resolves to whether the person should be told that it is done. */
 export async function saveAttachment(item) {

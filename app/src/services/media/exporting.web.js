@@ -12,13 +12,18 @@ export async function shareAttachment(item) {
   });
 }
 
-export async function saveFile(uri, name = "") {
+function saveFile(uri, name = "") {
   const link = document.createElement("a");
   Object.assign(link, { href: uri, download: name }).click();
 }
 
+export async function rescueFile(uri) {
+  saveFile(uri);
+  return true;
+}
+
 /** Resolves to whether the person should be told that it is done; the browser shows its own downloads. */
 export async function saveAttachment(item) {
-  await saveFile(item.url, fileNameOf(item));
+  saveFile(item.url, fileNameOf(item));
   return false;
 }

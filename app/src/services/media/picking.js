@@ -4,7 +4,7 @@ import { MAX_BYTES } from "#protocol/media";
 import { strings } from "@/locales";
 import { stayHereDuring } from "../presence/activity";
 import { peekAtFile } from "./deviceFiles";
-import { saveFile } from "./exporting";
+import { rescueFile } from "./exporting";
 import { inspectFile } from "./inspect";
 import { uploadFile } from "./upload";
 
@@ -15,12 +15,14 @@ const UNTOUCHED = {
   preferredAssetRepresentationMode: "current",
 };
 
+function unreadable() {
+  throw new Error(strings.media.refused.unreadable);
+}
+
 async function launch(picker, options) {
   const { assets } = await stayHereDuring(() =>
     picker({ ...UNTOUCHED, ...options }),
-  ).catch(() => {
-    throw new Error(strings.media.refused.unreadable);
-  });
+  ).catch(unreadable);
   return (assets ?? []).map(({ uri, mimeType }) => ({ uri, mime: mimeType }));
 }
 
@@ -36,11 +38,11 @@ export const mayUseCamera = async () =>
   (await ImagePicker.requestCameraPermissionsAsync()).granted;
 
 /** What the camera has just filmed is nowhere else, so a bare refusal would lose it. */
-async function saveIfOversized({ uri }) {
-  const { sizeBytes } = await peekAtFile(uri, 1);
-  const isOversized = sizeBytes > MAX_BYTES.video;
-  if (isOversized) await saveFile(uri);
-  return isOversized;
+async function refuseIfOversized({ uri }) {
+  const { sizeBytes } = await peekAtFile(uri, 1).catch(unreadable);
+  if (sizeBytes <= MAX_BYTES.video) return;
+  const { savedInstead, offeredInstead } = strings.media.refused;
+  throw new Error((await rescueFile(uri)) ? savedInstead : offeredInstead);
 }
 
 /** `mediaType` is "images" or "videos": Android's camera opens for one or the other. */
@@ -48,9 +50,7 @@ export async function capture(mediaType) {
   const taken = await launch(ImagePicker.launchCameraAsync, {
     mediaTypes: [mediaType],
   });
-  const isSaved =
-    taken[0] && (await saveIfOversized(taken[0]).catch(() => false));
-  if (isSaved) throw new Error(strings.media.refused.savedInstead);
+  if (taken[0]) await refuseIfOversized(taken[0]);
   return taken;
 }
 

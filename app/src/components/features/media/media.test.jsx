@@ -106,6 +106,17 @@ it("saves to the gallery a recording that is too large to send", async () => {
   expect(screen.queryByLabelText(/^Remove/)).toBeNull();
 });
 
+it("offers that recording to other apps when the gallery is denied", async () => {
+  await openChat();
+  const uri = putFile("concert.mp4", "mp4", { bytes: 104_857_601 });
+  answerWith(ImagePicker.launchCameraAsync, uri);
+  requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await press("Attach");
+  await press("Record a video");
+  await screen.findByText(/could not be saved to your photos/);
+  expect(shareAsync).toHaveBeenLastCalledWith(uri);
+});
+
 it("fetches pictures with the session's token, and saves and shares them from the viewer", async () => {
   const { world } = await openChat();
   const photo = newRecord(world);
