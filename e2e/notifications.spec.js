@@ -147,6 +147,29 @@ test("acceptance 10, in quiet hours a message is unread but not pushed", async (
   await expect(button(page, /^Trip.*1 unread/)).toBeVisible();
 });
 
+test("a link to a long list of items draws only those in view, and Home only on the way back", async ({
+  server,
+  open,
+}) => {
+  const [ada, ben] = await server.people("Ada", "Ben");
+  const { channelId } = await ada.makeGroup([ben]);
+  for (let number = 1; number <= 60; number++)
+    await ada.post(channelId, `<@${ben.id}> item ${number}.`);
+  const page = await openNotified(open, server, ben, "/bell");
+  await expect(page.getByText("item 60.")).toBeVisible();
+  await expect(page.getByText("item 20.")).toHaveCount(0);
+  await expect(page.getByTestId("card")).toHaveCount(0);
+
+  await page.getByText("item 58.").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText("item 1.")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await button(page, "Back").click();
+  await expect(button(page, /^Trip/)).toBeVisible();
+});
+
 test("the web app starts with no network, from what it has kept", async ({
   server,
   open,
