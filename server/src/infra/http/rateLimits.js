@@ -20,7 +20,8 @@ async function sharedCounts(app, { redisUrl, redisPrefix }) {
   // The bus reports the same outage.
   redis.on("error", () => {});
   app.addHook("onClose", async () => redis.disconnect());
-  await redis.connect();
+  // A handshake that outlasts the timeout is tried again, and is no reason not to start.
+  await redis.connect().catch(() => {});
   return { redis, nameSpace: `${redisPrefix}rate:`, skipOnError: true };
 }
 
