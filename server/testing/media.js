@@ -26,6 +26,8 @@ export const settled = (person, { id }) =>
     },
     "a conversion",
     120_000,
+    // Well inside a person's rate limit, however long the queue.
+    100,
   );
 
 export async function download(server, person, url, headers) {
@@ -37,10 +39,17 @@ export async function download(server, person, url, headers) {
 }
 
 /** Everything in the media folder, scratch included. */
-export const storedFiles = (server) =>
-  readdirSync(server.parts.config.mediaDir, { recursive: true }).filter(
-    (name) => name !== "incoming",
-  );
+export function storedFiles(server) {
+  const { mediaDir } = server.parts.config;
+  try {
+    const names = readdirSync(mediaDir, { recursive: true });
+    return names.filter((name) => name !== "incoming");
+  } catch (error) {
+    if (error.code !== "ENOENT" || error.path === mediaDir) throw error;
+    // A scratch folder went while it was being read.
+    return storedFiles(server);
+  }
+}
 
 /** The RGBA in the middle of each quarter, in reading order, and which of them is the flag's red. */
 export async function quarters(picture) {

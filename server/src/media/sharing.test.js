@@ -220,10 +220,15 @@ describe("sharing media", () => {
     const { ada, group } = await gather();
     const [sent] = (await share(ada, group.channelId, photo())).attachments;
     const old = await upload(ada, await photo());
-    server.clock.advance(DAY - HOUR);
     const recent = await upload(ada, await photo());
+    // Not uploaded after a jump: scratch is dated by the real clock, and would be swept from under it.
+    await server.parts.db
+      .updateTable("media")
+      .set({ createdAt: server.clock.now() + DAY - HOUR })
+      .where("id", "=", recent.id)
+      .execute();
     mkdirSync(join(server.parts.config.mediaDir, "incoming", "left-behind"));
-    server.clock.advance(HOUR);
+    server.clock.advance(DAY);
 
     await afterSweep(() => !isStored(old) && !isStored({ id: "incoming" }));
     assert.deepEqual([sent, recent].map(isStored), [true, true]);

@@ -17,12 +17,14 @@ async function spreadRoom(t, placement) {
 }
 
 /** Keeps talking, and keeps the clock moving, until the listener hears. */
-async function talkUntilHeard(talker, listener, clock) {
+async function talkUntilHeard(talker, listener, { clock, nodes }) {
   listener.binary.length = 0;
   await until(async () => {
     clock.advance(SECOND / 4);
     talker.speak();
     await Promise.all([talker.settle(), listener.settle()]);
+    // The clock must not outrun Redis.
+    await nodes[1].parts.bus.countOthers("a round trip");
     return listener.heard().length > 0;
   }, "audio");
 }
@@ -55,11 +57,12 @@ test("acceptance 9, people on different nodes hear each other, and have one seat
 
 for (const end of ["stop", "die"]) {
   test(`when the host is made to ${end}, another node takes the room over with the same slots`, async (t) => {
-    const { nodes, clock, links } = await spreadRoom(t, [0, 1, 1]);
+    const room = await spreadRoom(t, [0, 1, 1]);
+    const { nodes, links } = room;
     await nodes[0][end]();
 
     await until(async () => {
-      await talkUntilHeard(links[1], links[2], clock);
+      await talkUntilHeard(links[1], links[2], room);
       return (
         links[2].all("voice.participants").at(-1).participants.length === 2
       );
@@ -69,12 +72,13 @@ for (const end of ["stop", "die"]) {
 }
 
 test("while Redis is away a node's own people still hear each other, and all do once it is back", async (t) => {
-  const { redis, clock, links } = await spreadRoom(t, [0, 1, 1]);
+  const room = await spreadRoom(t, [0, 1, 1]);
+  const { redis, links } = room;
   const alive = setInterval(() => links[0].emit("resume"), 20);
   t.after(() => clearInterval(alive));
   await redis.stop();
-  await talkUntilHeard(links[1], links[2], clock);
+  await talkUntilHeard(links[1], links[2], room);
   await redis.start();
-  await talkUntilHeard(links[0], links[2], clock);
-  await talkUntilHeard(links[2], links[0], clock);
+  await talkUntilHeard(links[0], links[2], room);
+  await talkUntilHeard(links[2], links[0], room);
 });

@@ -36,7 +36,7 @@ test("speaking follows the frames, and only those in the room are told", async (
       .filter(({ participants }) => participants[0].speaking).length;
 
   ana.speak({ isFirst: true });
-  await until(() => toldCount(ben) > 0);
+  await until(() => (ana.speak(), toldCount(ben) > 0));
   // No last frame comes, so the spurt has to time out.
   const [first] = await ben.sees(([{ speaking }]) => !speaking);
 
