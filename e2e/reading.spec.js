@@ -137,6 +137,34 @@ test("a quote leads to its original however old, and the chat pages both ways wi
   await expect(messageOn(page, "back to now")).toBeInViewport();
 });
 
+test("a chat keeps to its end through bursts of messages, and not once it is scrolled up", async ({
+  open,
+  server,
+}) => {
+  const [ada, ben] = await server.people("Ada", "Ben");
+  const group = await ada.makeGroup([ben]);
+  const texts = numbered(121);
+  const post = (count) =>
+    postAll(server, ada, group.channelId, texts.splice(0, count));
+  await post(20);
+  const page = await open(ben, chatPath(group));
+  await say(page, "here");
+  await expect(messageOn(page, "here")).toBeInViewport();
+
+  while (texts.length > 1) await post(5);
+  await expect(messageOn(page, "n120")).toBeInViewport();
+
+  await page
+    .getByTestId("messages")
+    .evaluate((list) => (list.scrollTop -= 600));
+  await expect(button(page, /^Jump to the latest/)).toBeVisible();
+  await post(1);
+  await expect(
+    button(page, /^Jump to the latest, \d+\+? unread/),
+  ).toBeVisible();
+  await expect(messageOn(page, "n120")).not.toBeInViewport();
+});
+
 test("messages reaching a hidden tab are delivered but unread, and deleting the only unread one clears the badge", async ({
   open,
   server,

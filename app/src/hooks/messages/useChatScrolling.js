@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { useIsOnScreen } from "@/hooks/useIsOnScreen";
+import { useChase } from "./useChase";
+import { rowKeyOf } from "./useChatRows";
 import { useSighting } from "./useSighting";
 
 /** In heights of the list: how near the end is reaching it, how near still follows new messages, and how near an edge loads more. */
@@ -34,6 +36,11 @@ export function useChatScrolling({
   const wasLeftAtEnd = useRef(startsAtEnd);
   const [isSettled, setIsSettled] = useState(false);
   const follows = isOnScreen && !newer.hasMore;
+  const chase = useChase(
+    listRef,
+    rowKeyOf(rows.at(-1)),
+    () => follows && wasLeftAtEnd.current,
+  );
 
   useEffect(() => {
     const timer = setTimeout(() => setIsSettled(true), SETTLING_TIME);
@@ -59,7 +66,9 @@ export function useChatScrolling({
     onCommitLayoutEffect: checkEdges,
 
     onScroll() {
-      wasLeftAtEnd.current = isAtEnd(distancesOf(listRef.current));
+      const distances = distancesOf(listRef.current);
+      if (chase(distances?.below >= ARRIVAL_ZONE)) return;
+      wasLeftAtEnd.current = !newer.hasMore && isAtEnd(distances);
       glance();
       checkEdges();
     },
