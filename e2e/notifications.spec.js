@@ -147,24 +147,30 @@ test("acceptance 10, in quiet hours a message is unread but not pushed", async (
   await expect(button(page, /^Trip.*1 unread/)).toBeVisible();
 });
 
-test("a link to a long list of items draws only those in view, and Home only on the way back", async ({
+test("a link to a long list of items draws those in view, pages past a failure, and draws Home on the way back", async ({
   server,
   open,
 }) => {
   const [ada, ben] = await server.people("Ada", "Ben");
   const { channelId } = await ada.makeGroup([ben]);
-  for (let number = 1; number <= 60; number++)
+  for (let number = 1; number <= 110; number++)
     await ada.post(channelId, `<@${ben.id}> item ${number}.`);
   const page = await openNotified(open, server, ben, "/bell");
-  await expect(page.getByText("item 60.")).toBeVisible();
+  await expect(page.getByText("item 110.")).toBeVisible();
   await expect(page.getByText("item 20.")).toHaveCount(0);
   await expect(page.getByTestId("card")).toHaveCount(0);
 
-  await page.getByText("item 58.").hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(page.getByText("item 1.")).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  const scrollTo = (target) =>
+    expect(async () => {
+      await page.mouse.wheel(0, 20_000);
+      await expect(target).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  await page.route(/\/notifications\?before=/, (route) => route.abort());
+  await page.getByText("item 108.").hover();
+  await scrollTo(button(page, "Try again"));
+  await page.unrouteAll();
+  await button(page, "Try again").click();
+  await scrollTo(page.getByText("item 1."));
 
   await button(page, "Back").click();
   await expect(button(page, /^Trip/)).toBeVisible();

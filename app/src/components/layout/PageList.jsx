@@ -3,18 +3,20 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Pending from "@/components/ui/Pending";
 import { useHeaderInset } from "@/context/page";
+import { useNextPage } from "@/hooks/useNextPage";
 import { size, space } from "@/theme/tokens";
 
 const Column = (props) => <View style={styles.column} {...props} />;
 
 /** A page's content as a long list, which fetches the next page of an infinite `query` near its end. */
 const PageList = ({ query, header, empty, renderItem }) => {
-  const { data: items = [], hasNextPage, isFetching, error } = query;
+  const { data: items = [], hasNextPage, error } = query;
+  const paging = useNextPage(query);
   const clearance = {
     paddingTop: useHeaderInset(),
     paddingBottom: useSafeAreaInsets().bottom + space.large,
   };
-  const isWaiting = !query.data || query.isFetchingNextPage || error;
+  const isWaiting = !query.data || hasNextPage || error;
 
   return (
     <FlashList
@@ -31,8 +33,7 @@ const PageList = ({ query, header, empty, renderItem }) => {
           empty
         ) : null
       }
-      onEndReached={() => hasNextPage && !isFetching && query.fetchNextPage()}
-      onEndReachedThreshold={1}
+      {...paging}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={clearance}
