@@ -43,6 +43,12 @@ export default {
   conversionFailed: "This could not be converted.",
   playGif: "Play GIF",
 
+  unsaved: {
+    title: "This video is not saved",
+    help: `It is over ${megabytes(MAX_BYTES.video)}, too large to send, and it could not go to your photos. Keep it in another app before you close this.`,
+    keep: "Keep it elsewhere",
+  },
+
   refused: {
     empty: "That file is empty.",
     unreadable: "That file could not be opened as a photo or video.",
@@ -52,7 +58,6 @@ export default {
     full: `A message holds up to ${MAX_ATTACHMENTS} attachments. Send these first.`,
     tooManyPixels: `Photos can have up to ${MAX_IMAGE_PIXELS / 1e6} megapixels.`,
     savedInstead: `That video is over ${megabytes(MAX_BYTES.video)}, so it was saved to this device. Trim it there, then send it.`,
-    offeredInstead: `That video is over ${megabytes(MAX_BYTES.video)}, and could not be saved to your photos. Keep it in another app, trim it, then send it.`,
     tooLarge: (type, bytes) =>
       `That file is ${megabytes(bytes)}. The limit for ${MANY[type]} is ${megabytes(MAX_BYTES[type])}.`,
   },

@@ -32,12 +32,12 @@ async function saveFile(uri) {
   await Asset.create(uri);
 }
 
-/** For a file that is nowhere else. Resolves to whether the gallery took it; if not, the share sheet offers it. */
+/** For a file that is nowhere else. If the gallery will not take it, the error offers to `share` it. */
 export const rescueFile = (uri) =>
-  saveFile(uri).then(
-    () => true,
-    () => shareAsync(uri).then(() => false),
-  );
+  saveFile(uri).catch(() => {
+    const error = new Error(strings.media.unsaved.help);
+    throw Object.assign(error, { share: () => shareAsync(uri) });
+  });
 
 /** Resolves to whether the person should be told that it is done. */
 export async function saveAttachment(item) {

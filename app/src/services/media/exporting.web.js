@@ -17,10 +17,7 @@ function saveFile(uri, name = "") {
   Object.assign(link, { href: uri, download: name }).click();
 }
 
-export async function rescueFile(uri) {
-  saveFile(uri);
-  return true;
-}
+export const rescueFile = saveFile;
 
 /** Resolves to whether the person should be told that it is done; the browser shows its own downloads. */
 export async function saveAttachment(item) {

@@ -41,8 +41,8 @@ export const mayUseCamera = async () =>
 async function refuseIfOversized({ uri }) {
   const { sizeBytes } = await peekAtFile(uri, 1).catch(unreadable);
   if (sizeBytes <= MAX_BYTES.video) return;
-  const { savedInstead, offeredInstead } = strings.media.refused;
-  throw new Error((await rescueFile(uri)) ? savedInstead : offeredInstead);
+  await rescueFile(uri);
+  throw new Error(strings.media.refused.savedInstead);
 }
 
 /** `mediaType` is "images" or "videos": Android's camera opens for one or the other. */

@@ -1,5 +1,7 @@
 import { useState } from "react";
 import Dialog from "@/components/layout/Dialog";
+import ActionButton from "@/components/ui/ActionButton";
+import Label from "@/components/ui/Label";
 import Row from "@/components/ui/Row";
 import { strings } from "@/locales";
 import { hasCamera } from "@/services/media/device";
@@ -16,11 +18,18 @@ import RecentGifs from "./RecentGifs";
 /** Where attachments come from. It stays open beneath a picker, as iOS shows none from a closing sheet. */
 const AttachSheet = ({ channel, onClose }) => {
   const [isDenied, setIsDenied] = useState(false);
+  const [unsaved, setUnsaved] = useState(null);
 
-  const attach = (picking) =>
-    picking
-      .finally(onClose)
-      .then((picked) => addToTray(channel.id, picked), showError);
+  function take(picked) {
+    onClose();
+    return addToTray(channel.id, picked);
+  }
+  function refuse(error) {
+    if (error.share) return setUnsaved(error);
+    onClose();
+    showError(error);
+  }
+  const attach = (picking) => picking.then(take, refuse);
   const openGallery = () =>
     attach(pickFromGallery(Math.max(1, roomInTray(channel.id))));
   const openCamera = async (mediaType) =>
@@ -29,6 +38,17 @@ const AttachSheet = ({ channel, onClose }) => {
     onClose();
     reuseInTray(channel.id, gif);
   };
+
+  if (unsaved)
+    return (
+      <Dialog title={strings.media.unsaved.title} onClose={onClose}>
+        <Label tone="muted">{unsaved.message}</Label>
+        <ActionButton
+          title={strings.media.unsaved.keep}
+          onPress={unsaved.share}
+        />
+      </Dialog>
+    );
 
   if (isDenied)
     return (

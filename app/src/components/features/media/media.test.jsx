@@ -113,7 +113,8 @@ it("offers that recording to other apps when the gallery is denied", async () =>
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await press("Attach");
   await press("Record a video");
-  await screen.findByText(/could not be saved to your photos/);
+  await screen.findByText(/could not go to your photos/);
+  await press("Keep it elsewhere");
   expect(shareAsync).toHaveBeenLastCalledWith(uri);
 });
 
