@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
+import { Platform } from "react-native";
 import HomePane from "@/components/features/home/HomePane";
 import LitPlaces from "@/components/features/home/LitPlaces";
 import Backdrop from "@/components/layout/Backdrop";
@@ -11,7 +12,8 @@ import { strings } from "@/locales";
 const HomeScreen = () => {
   const isWide = useIsWide();
   const isFocused = useIsFocused();
-  const [wasShown, setWasShown] = useState(isFocused);
+  // A back swipe on iOS shows it before it has the focus.
+  const [wasShown, setWasShown] = useState(isFocused || Platform.OS === "ios");
   if (isFocused && !wasShown) setWasShown(true);
 
   // A link puts Home beneath its own screen, which should not wait for the cards.

@@ -20,7 +20,7 @@ export function useDrawnBands() {
     setStops((all) => (all.includes(stop) ? all : [...all, stop]));
   }, []);
   const isDrawnAt = (y) =>
-    stops.some((stop) => y > stop - margin && y < stop + height + margin);
+    stops.some((stop) => y >= stop - margin && y < stop + height + margin);
 
   return { isDrawnAt, noteOffset };
 }
