@@ -25,3 +25,9 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: "always" },
   },
 });
+
+/** Fetches the matching queries again. Invalidating alone would let a first fetch, which may predate the change, stand. */
+export async function refreshQueries(filters) {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}

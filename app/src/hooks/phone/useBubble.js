@@ -6,7 +6,7 @@ import { SECOND } from "#protocol/limits";
 import { bubbleApiPath } from "#protocol/notifications";
 import { useIsOnScreen } from "@/hooks/useIsOnScreen";
 import { api } from "@/services/api";
-import { queryClient } from "@/services/queryClient";
+import { refreshQueries } from "@/services/queryClient";
 
 const REFRESH_INTERVAL = 2 * SECOND;
 
@@ -43,7 +43,6 @@ export function useBubbleSend(channelId) {
       await api.post(`${bubbleApiPath(channelId)}/messages`, unsent.current);
       unsent.current = null;
     },
-    onSuccess: () =>
-      void queryClient.invalidateQueries({ queryKey: keyOf(channelId) }),
+    onSuccess: () => void refreshQueries({ queryKey: keyOf(channelId) }),
   });
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { api } from "@/services/api";
-import { queryClient } from "@/services/queryClient";
+import { queryClient, refreshQueries } from "@/services/queryClient";
 
 export const useTickets = () =>
   useQuery({
@@ -20,7 +20,7 @@ export const useTicketPost = (path, onDone, meta) =>
     mutationFn: (values) => api.post(path, values),
     onSuccess(ticket) {
       queryClient.setQueryData(["tickets", ticket.id], ticket);
-      queryClient.invalidateQueries({ queryKey: ["tickets"], exact: true });
+      refreshQueries({ queryKey: ["tickets"], exact: true });
       onDone?.(ticket);
     },
     meta,

@@ -1,9 +1,9 @@
 /** What is fetched of a group beyond its card: members, bans, invites, categories and vouches. */
-import { queryClient } from "../queryClient";
+import { refreshQueries } from "../queryClient";
 
 /** Each further argument narrows the key: `detailsKey(groupId, "members")`. */
 export const detailsKey = (...path) => ["place", ...path];
 
 /** Fetches again whatever of it is on screen. */
 export const refreshDetails = (...path) =>
-  queryClient.invalidateQueries({ queryKey: detailsKey(...path) });
+  refreshQueries({ queryKey: detailsKey(...path) });

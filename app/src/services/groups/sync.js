@@ -1,12 +1,11 @@
 import { refreshBlocks } from "../accounts/blocks";
-import { queryClient } from "../queryClient";
+import { queryClient, refreshQueries } from "../queryClient";
 import { socket } from "../socket/socket";
 import { refreshCards, updateCard, updateCards } from "./cards";
 import "./deadlines";
 import { detailsKey, refreshDetails } from "./details";
 
-const refreshTickets = () =>
-  queryClient.invalidateQueries({ queryKey: ["tickets"] });
+const refreshTickets = () => refreshQueries({ queryKey: ["tickets"] });
 
 socket.on("ready", () => {
   refreshCards();

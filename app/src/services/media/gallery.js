@@ -1,7 +1,7 @@
 /** A channel's pictures, newest first, and a group's recent GIFs. */
 import { isBlocked } from "../accounts/blocks";
 import { api } from "../api";
-import { queryClient } from "../queryClient";
+import { refreshQueries } from "../queryClient";
 
 const ROOT = "gallery";
 
@@ -22,7 +22,7 @@ export const galleryQuery = (channelId) => ({
 
 /** One channel's, or with none given, every one. Only those on screen are fetched at once. */
 export const refreshGallery = (...channelId) =>
-  queryClient.invalidateQueries({ queryKey: [ROOT, ...channelId] });
+  refreshQueries({ queryKey: [ROOT, ...channelId] });
 
 export const recentGifsQuery = (groupId) => ({
   queryKey: ["recentGifs", groupId],

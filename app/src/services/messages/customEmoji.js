@@ -1,6 +1,6 @@
 import { api } from "../api";
 import { keepOffline } from "../offlineCache";
-import { queryClient } from "../queryClient";
+import { refreshQueries } from "../queryClient";
 
 const ROOT = "customEmoji";
 
@@ -13,6 +13,6 @@ export const customEmojiQuery = (groupId) => ({
 
 /** Those of one group or, given none, of all. */
 export const refreshCustomEmoji = (groupId) =>
-  queryClient.invalidateQueries({
+  refreshQueries({
     queryKey: groupId ? [ROOT, groupId] : [ROOT],
   });

@@ -4,7 +4,9 @@ import { api } from "../api";
 import { getRuns, updateRuns } from "./history";
 import { peopleIn, withPeople } from "./runs";
 
-export const renamePeople = (people, channelId) =>
+let renameCount = 0;
+
+const renamePeople = (people, channelId) =>
   updateRuns(channelId, (run) => {
     const renamed = withPeople(run, people);
     const isChanged = renamed.items.some(
@@ -13,6 +15,11 @@ export const renamePeople = (people, channelId) =>
     return isChanged ? renamed : undefined;
   });
 
+export function receiveRename(person) {
+  renameCount += 1;
+  renamePeople([person]);
+}
+
 /** A rename takes no revision, so one made while this device was away is found only by asking. */
 export async function refreshPeople(channelId) {
   const people = getRuns(channelId).flatMap(({ items }) =>
@@ -20,10 +27,11 @@ export async function refreshPeople(channelId) {
   );
   const ids = [...new Set(people.map(({ id }) => id))];
   if (ids.length === 0) return;
-  await api
+  const countBefore = renameCount;
+  const answer = await api
     .post("/people/lookup", { ids: ids.slice(-MAX_PEOPLE_PER_LOOKUP) })
-    .then(
-      ({ items }) => renamePeople(items, channelId),
-      () => {},
-    );
+    .catch(() => null);
+  // An answer that a rename overtook would undo it.
+  if (renameCount !== countBefore) return refreshPeople(channelId);
+  if (answer) renamePeople(answer.items, channelId);
 }

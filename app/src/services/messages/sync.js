@@ -13,7 +13,7 @@ import {
   resetHistory,
 } from "./history";
 import { markFailed, removeFromOutbox, resendOutbox } from "./outbox";
-import { renamePeople } from "./people";
+import { receiveRename } from "./people";
 import { advanceTicks, resetTicks } from "./ticks";
 import { showTypists } from "./typing";
 import {
@@ -87,4 +87,4 @@ socket.on("message.readers", ({ channelId, readCounts }) =>
 socket.on("read.updated", applyReadMark);
 socket.on("typing", showTypists);
 socket.on("emoji.updated", ({ groupId }) => refreshCustomEmoji(groupId));
-socket.on("person.updated", ({ person }) => renamePeople([person]));
+socket.on("person.updated", ({ person }) => receiveRename(person));

@@ -1,7 +1,7 @@
 /** The Notifications list in the query cache, as pages. */
 import { api } from "../api";
 import { keepOffline } from "../offlineCache";
-import { queryClient } from "../queryClient";
+import { queryClient, refreshQueries } from "../queryClient";
 
 const queryKey = ["notifications"];
 
@@ -18,11 +18,7 @@ export const itemsQuery = {
 export const itemsIn = (data) =>
   data?.pages.flatMap(({ items }) => items) ?? [];
 
-export async function refreshItems() {
-  // A first fetch that is under way may predate the change, and invalidating would not restart it.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
+export const refreshItems = () => refreshQueries({ queryKey });
 
 /** Fetches the list again if something has happened to one of its items. */
 export function refreshItemsIf(isAffected) {
