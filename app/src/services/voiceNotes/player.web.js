@@ -23,7 +23,7 @@ export function openPlayer(
 
   // "timeupdate" comes only four times a second, which makes the knob limp.
   const ticker = setInterval(
-    () => audio.paused || onProgress(audio.currentTime * SECOND),
+    () => audio.paused || onProgress(Math.round(audio.currentTime * SECOND)),
     50,
   );
 
