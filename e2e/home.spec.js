@@ -14,11 +14,21 @@ async function fingerOn(page) {
   };
 }
 
-const mouseOn = ({ mouse }) => ({
-  down: ({ x, y }) => Promise.all([mouse.move(x, y), mouse.down()]),
-  move: ({ x, y }) => mouse.move(x, y),
-  up: () => mouse.up(),
-});
+/** Playwright's own mouse makes a round trip before its first move, which could turn a swipe into a hold. */
+async function mouseOn(page) {
+  const session = await page.context().newCDPSession(page);
+  let at;
+  const send = (type, buttons, point = at) =>
+    session.send("Input.dispatchMouseEvent", {
+      ...{ type, buttons, button: "left", clickCount: 1 },
+      ...(at = point),
+    });
+  return {
+    down: (point) => send("mousePressed", 1, point),
+    move: (point) => send("mouseMoved", 1, point),
+    up: () => send("mouseReleased", 0),
+  };
+}
 
 const cardOf = (page, name) => button(page, RegExp(`^${name}(,|$)`));
 

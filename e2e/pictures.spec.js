@@ -280,6 +280,12 @@ test("uploads show at once, can be cancelled and retried, let text pass, and out
     await ada.reload();
     await expectColor(button(ada, "Photo"), "blue");
 
+    // With no service worker, the sheet's code must have been preloaded.
+    await ada.waitForFunction(() =>
+      performance
+        .getEntriesByType("resource")
+        .some(({ name }) => name.includes("/Sheet-")),
+    );
     await ada.context().setOffline(true);
     await ada
       .getByText(/^Offline/)
