@@ -1,20 +1,15 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
-import { Platform } from "react-native";
 import HomePane from "@/components/features/home/HomePane";
 import LitPlaces from "@/components/features/home/LitPlaces";
 import Backdrop from "@/components/layout/Backdrop";
 import Page from "@/components/layout/Page";
 import { useIsWide } from "@/context/windowSize";
+import { useWasShown } from "@/hooks/useWasShown";
 import { strings } from "@/locales";
 
 /** In a wide window the cards are beside this screen, which then says who is in them. */
 const HomeScreen = () => {
   const isWide = useIsWide();
-  const isFocused = useIsFocused();
-  // A back swipe on iOS shows it before it has the focus.
-  const [wasShown, setWasShown] = useState(isFocused || Platform.OS === "ios");
-  if (isFocused && !wasShown) setWasShown(true);
+  const wasShown = useWasShown();
 
   // A link puts Home beneath its own screen, which should not wait for the cards.
   if (!wasShown) return <Backdrop />;

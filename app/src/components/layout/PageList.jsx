@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Pending from "@/components/ui/Pending";
 import { useHeaderInset } from "@/context/page";
-import { useNextPage } from "@/hooks/useNextPage";
 import { size, space } from "@/theme/tokens";
+import { useNextPage } from "./useNextPage";
 
 const Column = (props) => <View style={styles.column} {...props} />;
 

@@ -1,0 +1,2 @@
+/** The screen beneath shows during the swipe, before it has the focus. */
+export const backSwipeUncovers = true;
