@@ -3,7 +3,10 @@ export class StandInSocket {
   /** The socket that the app has open, for a test to read from, speak through or drop. */
   static current = null;
   static world = null;
+  static OPEN = 1;
+  static CLOSING = 2;
 
+  readyState = StandInSocket.OPEN;
   sent = [];
   sentBinary = [];
 

@@ -112,8 +112,10 @@ apiEvents.on("unanswered", () => {
 });
 
 function transmit(data) {
-  if (isOnline()) link.send(data);
-  return isOnline();
+  // A link that the server is closing takes nothing more, some time before it reports the close.
+  const isUp = isOnline() && link.readyState === WebSocket.OPEN;
+  if (isUp) link.send(data);
+  return isUp;
 }
 
 export const socket = {

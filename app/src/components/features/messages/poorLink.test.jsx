@@ -98,3 +98,10 @@ it("offers those who spoke for a mention with no connection, the last first", as
     "@Ben",
   ]);
 });
+
+it("claims no send on a link that is closing", async () => {
+  await renderChat();
+  await waitFor(() => expect(socket.send("heartbeat")).toBe(true));
+  StandInSocket.current.readyState = StandInSocket.CLOSING;
+  expect(socket.send("heartbeat")).toBe(false);
+});
