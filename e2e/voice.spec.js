@@ -34,7 +34,7 @@ async function switchPushToTalk(page) {
   await button(page, "Close").last().click();
 }
 
-test("acceptance 9, people on two nodes hear each other and not themselves, until they mute or leave", async ({
+test("acceptance 9, people on two nodes hear each other and not themselves, until they mute or leave @sound", async ({
   browser,
 }) => {
   const cluster = await startNodes(2);

@@ -164,7 +164,7 @@ const skip = (page, ms) =>
 const notes = (page) =>
   page.getByRole("group", { name: "Voice note", exact: true });
 
-test("a finger cancels one note, sends another that is heard, and locks a third", async ({
+test("a finger cancels one note, sends another that is heard, and locks a third @sound", async ({
   server,
   open,
 }) => {

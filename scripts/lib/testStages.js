@@ -77,5 +77,12 @@ export const STAGES = {
       runNode(["scripts/docs.js", "--check"]),
     ]),
 
-  browser: () => runNode([tool("@playwright/test/cli.js"), "test"]),
+  async browser() {
+    const play = (...options) =>
+      runNode([tool("@playwright/test/cli.js"), "test", ...options]);
+    const hasPassed = await play("--grep-invert=@sound");
+    // Sound that is short of CPU breaks up, so the tests that judge it run one at a time.
+    const alone = ["--workers=1", "--output=test-results/sound"];
+    return (await play("--grep=@sound", ...alone)) && hasPassed;
+  },
 };
