@@ -241,6 +241,22 @@ describe("the moderator console", () => {
     assert.equal(await statusFor(mo), 404);
   });
 
+  it("hides a reported picture as soon as its group is deleted", async () => {
+    const mo = await makeModerator(server);
+    const [ada, ben] = await server.people("Ada", "Ben");
+    const group = await ada.makeGroup([ben]);
+    const attachments = [await uploadAs(ben)];
+    const message = await ben.post(group.channelId, "", { attachments });
+    const report = { kind: "message", targetId: message.id, reason: "spam" };
+    await ada.call("POST", "/reports", report);
+    const status = async () =>
+      (await download(server, mo, message.attachments[0].url)).status;
+    assert.equal(await status(), 200);
+
+    await ada.call("DELETE", `/groups/${group.id}`);
+    assert.equal(await status(), 404);
+  });
+
   it("suspends an account at once, and restores it", async () => {
     const [mo, ben] = [
       await makeModerator(server),

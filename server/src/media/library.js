@@ -13,9 +13,12 @@ export function createLibrary({ db, files, access, accounts }) {
 
   const shownTo = {
     upload: (userId, { ownerId }) => userId === ownerId,
-    attachment: async (userId, { channelId, messageId }) =>
-      (await access.ofChannel(channelId)).shows(userId, channelId) ||
-      isEvidence(userId, messageId),
+    async attachment(userId, { channelId, messageId }) {
+      const group = await access.ofChannel(channelId);
+      // A deleted channel's files wait for the sweep, hidden from moderators too.
+      if (!group.channels.has(channelId)) return false;
+      return group.shows(userId, channelId) || isEvidence(userId, messageId);
+    },
     emoji: async (userId, { groupId }) =>
       groupId && (await access.ofGroup(groupId)).shows(userId),
     // A face also shows beside old messages and in the moderator's reports, where no group is shared.
